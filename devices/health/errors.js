@@ -1,0 +1,14 @@
+import { AppError } from '@/lib/errors';
+
+const MESSAGES = {
+	denied: (store) => `Access to ${store} is turned off. Allow it, then sync again.`,
+	locked: (store) => `${store} cannot be read while the phone is locked. Unlock it and sync again.`,
+	rate_limited: (store) =>
+		`${store} asked for a pause. Sync again in a few minutes to go on where it stopped.`,
+	unavailable: (store) => `${store} is not available on this device.`,
+	failed: (store) => `${store} could not be read. Nothing was lost, so try again.`,
+};
+
+/** @param {keyof typeof MESSAGES} code */
+export const healthError = (code, storeName, cause) =>
+	new AppError(code, MESSAGES[code](storeName), { cause });
