@@ -1,0 +1,11 @@
+/** What is sold, shortest first. Both stores use these product ids. `period` is null for a one-time purchase. */
+export const PLANS = [
+	{ id: 'weekly', productId: 'premium_weekly', title: 'Weekly', period: 'P1W' },
+	{ id: 'monthly', productId: 'premium_monthly', title: 'Monthly', period: 'P1M' },
+	{ id: 'yearly', productId: 'premium_yearly', title: 'Yearly', period: 'P1Y' },
+	{ id: 'lifetime', productId: 'premium_lifetime', title: 'Lifetime', period: null },
+];
+
+export const PLANS_BY_ID = Object.fromEntries(PLANS.map((plan) => [plan.id, plan]));
+
+export const STORE_UNAVAILABLE = 'Store unavailable, try again later.';
