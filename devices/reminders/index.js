@@ -11,7 +11,6 @@
  * @property {(listener: () => void) => () => void} onTap Also reports, once, a tap that came before
  *   anyone listened, such as the one that started the app. Returns the way to stop listening.
  * @property {() => Promise<boolean>} isPunctual False while Android may deliver it late.
- * @property {() => Promise<void>} openPermissionSettings
  * @property {() => Promise<void>} openAlarmSettings
  */
 export const reminders = {
@@ -22,6 +21,5 @@ export const reminders = {
 	cancel: async () => {},
 	onTap: () => () => {},
 	isPunctual: async () => true,
-	openPermissionSettings: async () => {},
 	openAlarmSettings: async () => {},
 };

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -82,6 +81,5 @@ export const reminders = {
 	cancel,
 	onTap,
 	isPunctual: async () => canScheduleExactAlarms(),
-	openPermissionSettings: () => Linking.openSettings(),
 	openAlarmSettings: openExactAlarmSettings,
 };

@@ -27,9 +27,6 @@ export function createLocalReminders({ isAllowed = true, isExact = true } = {}) 
 			local.calls.push(['cancel']);
 			local.scheduledTime = null;
 		},
-		async openPermissionSettings() {
-			local.calls.push(['openPermissionSettings']);
-		},
 		async openAlarmSettings() {
 			local.calls.push(['openAlarmSettings']);
 		},
