@@ -31,3 +31,7 @@ export function wallClock(atMs, offsetMinutes) {
 	const number = Math.floor(localMs / DAY_MS);
 	return { date: dayFromNumber(number), timeOfDayMs: localMs - number * DAY_MS };
 }
+
+/** Bounds that hold every day, for reading a whole table by date. */
+export const FIRST_DAY = '0001-01-01';
+export const LAST_DAY = '9999-12-31';

@@ -1,0 +1,92 @@
+import { typedSleepByDate } from '@/db/context-entries';
+import { readHrvSource, writeHrvSource } from '@/db/hrv-source';
+import { listScoreInputs } from '@/db/measurements';
+import { listSleepIntervals } from '@/db/sleep-intervals';
+import {
+	factsByDate,
+	latestWearableFacts,
+	listStoredDates,
+	replaceSummaries,
+} from '@/db/summaries';
+import { dayRange, FIRST_DAY, LAST_DAY, shiftDay } from '@/lib/days';
+import { groupBy } from '@/lib/group';
+import { assessDay, summaryOf } from '@/lib/recovery/assess';
+import { factsOfDay } from '@/lib/recovery/facts';
+import { BASELINE_DAYS } from '@/lib/recovery/score';
+import { originsOf, rankOrigins, SOURCE_CHOICE_DAYS } from '@/lib/recovery/source';
+import { sleepHoursByNight } from '@/lib/sleep';
+
+/** Covers any zone's offset, and a stretch of sleep that began the evening before. */
+const SLEEP_MARGIN_DAYS = 3;
+
+/** `[date, facts]` for each of the sorted `dates`, from the stored readings, sleep and log. */
+async function gatherFacts(sql, dates) {
+	const readings = groupBy(await listScoreInputs(sql, dates), ({ date }) => date);
+	const typed = await typedSleepByDate(sql, dates);
+	const fromMs = Date.parse(shiftDay(dates[0], -SLEEP_MARGIN_DAYS));
+	const toMs = Date.parse(shiftDay(dates.at(-1), SLEEP_MARGIN_DAYS));
+	const synced = sleepHoursByNight(await listSleepIntervals(sql, fromMs, toMs));
+	return dates.map((date) => [
+		date,
+		factsOfDay(readings.get(date) ?? [], {
+			typedSleepHours: typed.get(date),
+			syncedSleepHours: synced.get(date),
+		}),
+	]);
+}
+
+function storeSummaries(sql, dates, facts, followedOrigin) {
+	const summaries = dates
+		.filter((date) => facts.get(date))
+		.map((date) => ({
+			...summaryOf(assessDay(date, facts, followedOrigin), facts.get(date)),
+			hasWearableMorning: originsOf(facts.get(date)).length > 0,
+			facts: facts.get(date),
+		}));
+	return replaceSummaries(sql, dates, summaries);
+}
+
+/** The wearable apps that the score could follow, as `[origin, mornings]`, the default first. */
+export async function rankHrvSources(sql) {
+	return rankOrigins(await latestWearableFacts(sql, SOURCE_CHOICE_DAYS));
+}
+
+/** Scores every day again when the app to follow is no longer the one they were scored with. */
+async function followSource(sql, { chosenOrigin, followedOrigin }) {
+	const origin = chosenOrigin ?? (await rankHrvSources(sql))[0]?.[0] ?? null;
+	if (origin === followedOrigin) return;
+	await writeHrvSource(sql, { followedOrigin: origin });
+	const facts = await factsByDate(sql, FIRST_DAY, LAST_DAY);
+	await storeSummaries(sql, [...facts.keys()], facts, origin);
+}
+
+/**
+ * Recomputes the summaries of `changedDates` and of the days whose baselines hold them. Call it in
+ * the transaction that changed a reading, a night or typed sleep.
+ */
+export async function refreshDays(sql, changedDates) {
+	const dates = [...new Set(changedDates)].sort();
+	if (dates.length === 0) return;
+	const affected = [
+		...new Set(dates.flatMap((date) => dayRange(date, shiftDay(date, BASELINE_DAYS)))),
+	];
+	const stored = await factsByDate(sql, shiftDay(dates[0], -BASELINE_DAYS), affected.at(-1));
+	const facts = new Map([...stored, ...(await gatherFacts(sql, dates))]);
+	const source = await readHrvSource(sql);
+	await storeSummaries(sql, affected, facts, source.followedOrigin);
+	await followSource(sql, source);
+}
+
+/** Makes every summary again from the readings and the log. */
+export async function rebuildAllDays(sql) {
+	const nights = sleepHoursByNight(await listSleepIntervals(sql));
+	await refreshDays(sql, [...(await listStoredDates(sql)), ...nights.keys()]);
+}
+
+/** Makes the score follow `chosenOrigin`, or the default when that is null. */
+export function chooseHrvSource(app, chosenOrigin) {
+	return app.db.write(async (sql) => {
+		await writeHrvSource(sql, { chosenOrigin });
+		await followSource(sql, await readHrvSource(sql));
+	});
+}
