@@ -1,0 +1,59 @@
+import { Blob } from 'node:buffer';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { files } from '../index';
+import { openPicked as openInBrowser } from '../open-picked.web';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(), FileMode: { ReadOnly: 'r' } }));
+
+const BYTES = Uint8Array.of(10, 11, 12, 13, 14);
+const ASSET = { name: 'export.zip', uri: 'content://downloads/document/7', size: BYTES.length };
+
+function pick(open) {
+	getDocumentAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
+	File.mockImplementation(() => ({ open }));
+	return files.pickExport();
+}
+
+test('reads the chosen document in place, read-only, from any offset', async () => {
+	const handle = {
+		size: BYTES.length,
+		offset: 0,
+		readBytes: (length) => BYTES.slice(handle.offset, (handle.offset += length)),
+		close: jest.fn(),
+	};
+	const open = jest.fn(() => handle);
+	const file = await pick(open);
+
+	expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false, base64: false });
+	expect(File).toHaveBeenCalledWith(ASSET.uri);
+	expect(open).toHaveBeenCalledWith('r');
+	expect(file).toMatchObject({ name: 'export.zip', size: 5 });
+	expect([...(await file.read(3, 9))]).toEqual([13, 14]);
+	expect([...(await file.read(0, 2))]).toEqual([10, 11]);
+	file.close();
+	expect(handle.close).toHaveBeenCalled();
+});
+
+test('a handle without a size is not taken for an empty file', async () => {
+	expect(await pick(() => ({ size: null }))).toMatchObject({ size: 5 });
+});
+
+test('says so when the document cannot be opened', async () => {
+	const refuse = () => {
+		throw new Error('Could not open file descriptor');
+	};
+	await expect(pick(refuse)).rejects.toMatchObject({ code: 'export_unreadable_file' });
+});
+
+test('gives null when the user backs out', async () => {
+	getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+	expect(await files.pickExport()).toBeNull();
+});
+
+test('a browser reads slices of the file', async () => {
+	const file = openInBrowser({ uri: 'blob:1', file: new Blob([BYTES]) });
+	expect(file.size).toBe(5);
+	expect([...(await file.read(1, 2))]).toEqual([11, 12]);
+});

@@ -1,0 +1,3 @@
+import { pickExport } from './pick-export';
+
+export const files = { pickExport };

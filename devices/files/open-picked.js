@@ -1,0 +1,23 @@
+import { File, FileMode } from 'expo-file-system';
+import { exportProblem } from '@/lib/health-export/problems';
+
+function openHandle(uri) {
+	try {
+		return new File(uri).open(FileMode.ReadOnly);
+	} catch (cause) {
+		throw exportProblem('unreadable_file', { cause });
+	}
+}
+
+export function openPicked({ uri, size: listedSize }) {
+	const handle = openHandle(uri);
+	return {
+		// A provider that streams from the cloud gives a handle with no size, whose reads then fail.
+		size: handle.size || listedSize || 0,
+		async read(offset, length) {
+			handle.offset = offset;
+			return handle.readBytes(length);
+		},
+		close: () => handle.close(),
+	};
+}
