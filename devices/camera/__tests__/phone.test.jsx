@@ -1,6 +1,9 @@
 import { act, render } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Platform } from 'react-native';
+import { analyzePulse } from '@/lib/pulse';
+import { createLiveReading } from '@/lib/pulse/live';
+import { simulatePulse } from '@/lib/pulse/simulate';
 import { camera } from '../index.native';
 import { fakeFrame, fakeLens, phone } from './fake-phone';
 
@@ -24,6 +27,21 @@ async function openSession({ isStarted = true } = {}) {
 	const setLocked = (isLocked) =>
 		act(async () => view.rerender(<camera.Session {...props} isLocked={isLocked} />));
 	return { ...props, setLocked, close: () => act(async () => view.unmount()) };
+}
+
+/** The result of a simulated pulse that has passed through the phone's pixels and clock. */
+async function measure(pulse) {
+	const { onFrame } = await openSession();
+	const live = createLiveReading('hr_only');
+	onFrame.mockImplementation(live.push);
+	const { timeMs, red, green, blue } = simulatePulse({ durationMs: 42_000, ...pulse }).frames;
+	timeMs.forEach((atMs, at) =>
+		phone.sendFrame(
+			fakeFrame({ timeMs: 5e8 + atMs, red: red[at], green: green[at], blue: blue[at] })
+		)
+	);
+	expect(live.status().phase).toBe('finished');
+	return analyzePulse(live.frames(), 'hr_only');
 }
 
 function onPlatform(os) {
@@ -69,6 +87,18 @@ describe.each(['ios', 'android'])('the camera on %s', (os) => {
 			[{ timeMs: expect.closeTo(86_400_033.5, 4), red: 201.25, green: 40.5, blue: 7 }],
 		]);
 		expect(frame.dispose).toHaveBeenCalledTimes(1);
+	});
+
+	it.each([{ fps: 30 }, { fps: 15 }, { fps: 24, unevenFrames: 0.4, droppedFrames: 0.05 }])(
+		'reads 60 bpm as 60 with %j',
+		async (rate) => {
+			const { heartRateBpm } = await measure({ heartRateBpm: 60, ...rate });
+			expect(heartRateBpm).toBeCloseTo(60, 0);
+		}
+	);
+
+	it('gives no result from the dark frames of a torch that stayed off', async () => {
+		expect(await measure({ brightness: 0.02, fps: 15 })).toMatchObject({ valid: false });
 	});
 
 	it('disposes of a frame that cannot be read', async () => {
