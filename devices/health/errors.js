@@ -12,3 +12,19 @@ const MESSAGES = {
 /** @param {keyof typeof MESSAGES} code */
 export const healthError = (code, storeName, cause) =>
 	new AppError(code, MESSAGES[code](storeName), { cause });
+
+/** The same `methods`, async, rejecting only with an AppError whose code `codeOf` picks. */
+export function explainingFailures(storeName, codeOf, methods) {
+	const explained =
+		(method) =>
+		async (...args) => {
+			try {
+				return await method(...args);
+			} catch (error) {
+				throw error instanceof AppError ? error : healthError(codeOf(error), storeName, error);
+			}
+		};
+	return Object.fromEntries(
+		Object.entries(methods).map(([name, method]) => [name, explained(method)])
+	);
+}

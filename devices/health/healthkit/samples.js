@@ -1,0 +1,58 @@
+import { MINUTE_MS } from '@/lib/days';
+
+/** In the order they are read. Sleep is a category, so it has no unit. */
+export const HEALTHKIT_TYPES = {
+	hrv_sdnn: { identifier: 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN', unit: 'ms' },
+	hrv_rmssd: { identifier: 'HKQuantityTypeIdentifierHeartRateVariabilityRMSSD', unit: 'ms' },
+	resting_hr: { identifier: 'HKQuantityTypeIdentifierRestingHeartRate', unit: 'count/min' },
+	sleep_asleep: { identifier: 'HKCategoryTypeIdentifierSleepAnalysis' },
+	hr: { identifier: 'HKQuantityTypeIdentifierHeartRate', unit: 'count/min' },
+};
+
+// Unstaged, core, deep and REM. The others are "in bed" and "awake".
+const ASLEEP_VALUES = [1, 3, 4, 5];
+// Each Apple device writes under this prefix and its own id; a new watch is not a new source.
+const APPLE_DEVICES = 'com.apple.health';
+
+const clocksByZone = new Map();
+
+function clockIn(timeZone) {
+	if (!clocksByZone.has(timeZone)) {
+		const date = { year: 'numeric', month: 'numeric', day: 'numeric' };
+		const time = { hour: 'numeric', minute: 'numeric', hour12: false };
+		clocksByZone.set(timeZone, new Intl.DateTimeFormat('en-US', { ...date, ...time, timeZone }));
+	}
+	return clocksByZone.get(timeZone);
+}
+
+/** Null without a zone, or for a name that is not one: any app may write this field. */
+function offsetMinutesIn(timeZone, date) {
+	if (!timeZone) return null;
+	try {
+		const [month, day, year, hour, minute] = clockIn(timeZone).format(date).match(/\d+/g);
+		const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+		return wallMs / MINUTE_MS - Math.floor(date.getTime() / MINUTE_MS);
+	} catch {
+		return null;
+	}
+}
+
+/** Leaves out sleep records in which the user was not asleep. */
+export function toSamples(type, records) {
+	const isSleep = type === 'sleep_asleep';
+	return records
+		.filter((record) => !isSleep || ASLEEP_VALUES.includes(record.value))
+		.map((record) => {
+			const { bundleIdentifier, name } = record.sourceRevision.source;
+			return {
+				externalId: record.uuid,
+				type,
+				start: record.startDate.getTime(),
+				end: record.endDate.getTime(),
+				value: isSleep ? null : record.quantity,
+				origin: bundleIdentifier.startsWith(`${APPLE_DEVICES}.`) ? APPLE_DEVICES : bundleIdentifier,
+				originName: name,
+				offsetMinutes: offsetMinutesIn(record.metadata.HKTimeZone, record.startDate),
+			};
+		});
+}
