@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/lib/days';
+import { zoneOffsetMinutes } from '@/lib/time-zone';
 
 /** In the order they are read. Sleep is a category, so it has no unit. */
 export const HEALTHKIT_TYPES = {
@@ -13,29 +13,6 @@ export const HEALTHKIT_TYPES = {
 const ASLEEP_VALUES = [1, 3, 4, 5];
 // Each Apple device writes under this prefix and its own id; a new watch is not a new source.
 const APPLE_DEVICES = 'com.apple.health';
-
-const clocksByZone = new Map();
-
-function clockIn(timeZone) {
-	if (!clocksByZone.has(timeZone)) {
-		const date = { year: 'numeric', month: 'numeric', day: 'numeric' };
-		const time = { hour: 'numeric', minute: 'numeric', hour12: false };
-		clocksByZone.set(timeZone, new Intl.DateTimeFormat('en-US', { ...date, ...time, timeZone }));
-	}
-	return clocksByZone.get(timeZone);
-}
-
-/** Null without a zone, or for a name that is not one: any app may write this field. */
-function offsetMinutesIn(timeZone, date) {
-	if (!timeZone) return null;
-	try {
-		const [month, day, year, hour, minute] = clockIn(timeZone).format(date).match(/\d+/g);
-		const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute);
-		return wallMs / MINUTE_MS - Math.floor(date.getTime() / MINUTE_MS);
-	} catch {
-		return null;
-	}
-}
 
 /** Leaves out sleep records in which the user was not asleep. */
 export function toSamples(type, records) {
@@ -52,7 +29,7 @@ export function toSamples(type, records) {
 				value: isSleep ? null : record.quantity,
 				origin: bundleIdentifier.startsWith(`${APPLE_DEVICES}.`) ? APPLE_DEVICES : bundleIdentifier,
 				originName: name,
-				offsetMinutes: offsetMinutesIn(record.metadata.HKTimeZone, record.startDate),
+				offsetMinutes: zoneOffsetMinutes(record.metadata.HKTimeZone, record.startDate.getTime()),
 			};
 		});
 }
