@@ -1,0 +1,1 @@
+export { estimateImpacts } from './estimate';
