@@ -7,7 +7,9 @@ const LEVEL_PRIOR_SD = 10;
 const PRIOR_NOISE_SD = 0.1;
 const MIN_ROBUST_SD = 0.02;
 const MAD_TO_SD = 1.4826;
-const CLIP_AT_SDS = 2;
+const CLIP_AT_SDS = 1.5;
+// A term that showed nothing in the rough fit is still allowed about this much.
+const QUIET_PRIOR_SD = 0.03;
 const NEGLIGIBLE_WEIGHT = 0.01;
 
 function dot(a, b) {
@@ -48,9 +50,19 @@ function fitMix(mix, values, priorSds, noiseVariance) {
 		mix,
 		estimates,
 		spreads,
+		penalties,
 		freedom,
 		noiseVariance: (misfit - shrinkage) / freedom,
 		logEvidence: -(values.length * Math.log(misfit) + mix.logDeterminant + complexity) / 2,
+	};
+}
+
+/** One term of a fit, with its own prior swapped for `priorSd` and the others' left as they are. */
+function withOwnPrior({ estimates, spreads, penalties, noiseVariance }, term, priorSd) {
+	const precision = 1 / spreads[term] - penalties[term] + noiseVariance / (priorSd * priorSd);
+	return {
+		estimate: estimates[term] / spreads[term] / precision,
+		variance: noiseVariance / precision,
 	};
 }
 
@@ -70,7 +82,8 @@ function clipOutliers(values, columns, estimates) {
 		for (let i = 0; i < residuals.length; i++) residuals[i] -= estimate * column[i];
 	});
 	const centre = median(residuals);
-	const limit = CLIP_AT_SDS * Math.max(MAD_TO_SD * medianAbsoluteDeviation(residuals), MIN_ROBUST_SD);
+	const limit =
+		CLIP_AT_SDS * Math.max(MAD_TO_SD * medianAbsoluteDeviation(residuals), MIN_ROBUST_SD);
 	const excesses = residuals.map(
 		(residual) => residual - Math.min(centre + limit, Math.max(centre - limit, residual))
 	);
@@ -98,16 +111,22 @@ export function regress(dayNumbers, values, terms) {
 	const rough = weighFits(mixes.map((mix) => fitMix(mix, centred, priorSds)));
 	const roughEstimates = columns.map((_, i) => rough.average((fit) => fit.estimates[i]));
 	const { clipped, shareUntouched } = clipOutliers(centred, columns, roughEstimates);
+	// Adjusting in full for habits that do nothing only adds noise, so the second fit gives each
+	// term as much room as it used in the first. Each is then read off under its own full prior.
+	const earnedSds = terms.map((_, i) => Math.hypot(QUIET_PRIOR_SD, roughEstimates[i]));
 	const { average } = weighFits(
-		rough.fits.map((fit) => fitMix(fit.mix, clipped, priorSds, fit.noiseVariance))
+		rough.fits.map((fit) =>
+			fitMix(fit.mix, clipped, [...earnedSds, LEVEL_PRIOR_SD], fit.noiseVariance)
+		)
 	);
 
 	const freedom = average((fit) => fit.freedom);
-	return terms.map((_, i) => {
-		const estimate = average((fit) => fit.estimates[i]);
-		const variance = average(
-			(fit) => fit.noiseVariance * fit.spreads[i] + (fit.estimates[i] - estimate) ** 2
-		);
+	return terms.map(({ priorSd }, i) => {
+		const estimate = average((fit) => withOwnPrior(fit, i, priorSd).estimate);
+		const variance = average((fit) => {
+			const own = withOwnPrior(fit, i, priorSd);
+			return own.variance + (own.estimate - estimate) ** 2;
+		});
 		// Clipping hides some of the scatter, and dividing by the untouched share puts it back.
 		return { estimate, sd: Math.sqrt(variance) / shareUntouched, freedom };
 	});

@@ -29,7 +29,9 @@ export function prepareStudy(days) {
 		/** The tags of the habits that `factor` cannot be told apart from. */
 		twinsOf: (factor) =>
 			habits.includes(factor)
-				? habits.filter((other) => other !== factor && areInseparable(factor, other)).map(({ tag }) => tag)
+				? habits
+						.filter((other) => other !== factor && areInseparable(factor, other))
+						.map(({ tag }) => tag)
 				: [],
 	};
 }
