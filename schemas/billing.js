@@ -22,7 +22,7 @@ export const ownedItemsSchema = z.array(
 	z.object({
 		productId: z.string(),
 		token: z.string(),
-		state: z.enum(['purchased', 'pending', 'suspended', 'unknown']),
+		state: z.enum(['purchased', 'pending', 'ended', 'unknown']),
 		needsFinish: z.boolean(),
 		expiresAt: optional(z.number()),
 		willRenew: optional(z.boolean()),

@@ -2,6 +2,8 @@ import { PLANS, PLANS_BY_ID } from '@/constants/plans';
 import { entitlementFrom } from '@/lib/entitlement';
 import { ownedItemsSchema, purchaseOutcomeSchema, storeProductsSchema } from '@/schemas/billing';
 
+const SETTLED_STATES = ['purchased', 'ended'];
+
 const productIds = (plans) => plans.map((plan) => plan.productId);
 
 /**
@@ -29,7 +31,8 @@ export function createStoreBilling(connect, { storeName, manageUrl }) {
 		for (const item of owned) {
 			// Google refunds a purchase left unfinished for three days. One that fails to finish is
 			// listed as needing it again, so the next refresh retries, and access does not wait for it.
-			if (item.state === 'purchased' && item.needsFinish) store.finish(item.token).catch(() => {});
+			if (item.needsFinish && SETTLED_STATES.includes(item.state))
+				store.finish(item.token).catch(() => {});
 		}
 		return entitlementFrom(owned);
 	}
