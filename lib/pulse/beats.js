@@ -1,5 +1,6 @@
 import { stretchPeaks } from './clean';
-import { bandPass, middleOf, SAMPLE_HZ } from './filter';
+import { bandPass, SAMPLE_HZ } from './filter';
+import { runningMiddle, spacingsOf } from './series';
 
 const FINDING_BAND = { lowHz: 0.7, highHz: 3.5 };
 /** Shares of the usual beat's steepness: a rise that sets the rhythm, and one that may be a beat. */
@@ -9,13 +10,6 @@ const FAINT_RISE = 0.3;
 const REFRACTORY = 0.6;
 /** Filters have not settled this close to either end. */
 const EDGE = 0.25 * SAMPLE_HZ;
-
-/** Each of `values` replaced by the median of those within `reach` places of it. */
-export function runningMiddle(values, reach) {
-	return values.map((_, index) =>
-		middleOf(values.slice(Math.max(0, index - reach), index + reach + 1))
-	);
-}
 
 /** Every peak of `slope`, with its height as a share of the usual beat's at that time. */
 function findRises(slope) {
@@ -39,8 +33,7 @@ export function findBeats(slope) {
 	const rises = findRises(bandPass(slope, FINDING_BAND));
 	const clear = rises.filter((rise) => rise.share >= CLEAR_RISE);
 	if (clear.length < 2) return [];
-	const spacings = clear.slice(1).map((rise, place) => rise.index - clear[place].index);
-	const rhythm = runningMiddle(spacings, 7);
+	const rhythm = runningMiddle(spacingsOf(clear.map((rise) => rise.index)), 7);
 
 	const beats = [];
 	let place = 0;

@@ -1,27 +1,42 @@
 import { findBeats } from './beats';
 import { darkeningSlope } from './clean';
+import { bandPass } from './filter';
 import { judgeIntervals, summarizeIntervals } from './rules';
-import { inspectBeats } from './shape';
+import { asymmetryOf, compareShapes } from './shape';
+import { maskMistimed, steepestNear, timeOfSample, TIMING_BAND } from './timing';
 
-export const CHANNELS = ['red', 'green', 'blue'];
-const MIN_ASYMMETRY = 0.3;
-const NO_PULSE = { ...summarizeIntervals([]), hasPulse: false };
+const MIN_BEATS = 3;
+const MIN_ASYMMETRY = globalThis.P?.asym ?? 0.45;
+/** A channel this bright has most of its pixels at their limit, which flattens the beats. */
+const CLIPPED_LEVEL = 254;
+const MAX_CLIPPED_SHARE = 0.25;
 
-export function readChannel(clockMs, values) {
-	const slope = darkeningSlope(clockMs, values);
-	const found = findBeats(slope);
-	if (found.length < 3) return NO_PULSE;
-	const { beats, asymmetry } = inspectBeats(slope, found);
-	if (!(asymmetry >= MIN_ASYMMETRY)) return NO_PULSE;
-	return { ...summarizeIntervals(judgeIntervals(beats)), hasPulse: true };
+function isClipped(levels) {
+	let clipped = 0;
+	for (let index = 0, count = levels.length; index < count; index++) {
+		if (levels[index] >= CLIPPED_LEVEL) clipped++;
+	}
+	return clipped > MAX_CLIPPED_SHARE * levels.length;
 }
 
-export function readBestChannel(clockMs, frames) {
-	let best = NO_PULSE;
-	for (const channel of CHANNELS) {
-		const reading = readChannel(clockMs, frames[channel]);
-		if (reading.qualityScore > best.qualityScore) best = { ...reading, channel };
-		if (best.qualityScore >= 0.9) break;
-	}
-	return best;
+/**
+ * Runs every stage on one colour channel, and returns the figures of `summarizeIntervals`; null when
+ * the channel is clipped or carries no pulse. Only 'hrv_hr' needs every beat timed finely.
+ */
+export function readChannel(clockMs, levels, kind) {
+	if (isClipped(levels)) return null;
+	const slope = darkeningSlope(clockMs, levels);
+	const found = findBeats(slope);
+	if (found.length < MIN_BEATS || asymmetryOf(slope, found) < MIN_ASYMMETRY) return null;
+
+	const smooth = bandPass(slope, TIMING_BAND);
+	const positions = found.map((index) => steepestNear(smooth, index));
+	const beats = compareShapes(smooth, positions).map(({ misfit, isSound }, index) => ({
+		timeMs: timeOfSample(positions[index]),
+		misfit,
+		isSound,
+	}));
+	return summarizeIntervals(
+		judgeIntervals(kind === 'hrv_hr' ? maskMistimed(beats, clockMs) : beats)
+	);
 }

@@ -1,4 +1,5 @@
-import { middleOf, SAMPLE_HZ, SAMPLE_MS } from './filter';
+import { SAMPLE_HZ, SAMPLE_MS } from './filter';
+import { middleOf } from './series';
 
 /** The longest accepted interval, so that every stretch of this length holds a beat. */
 const STRETCH = 2 * SAMPLE_HZ;

@@ -1,18 +1,79 @@
-const REACH_FRAMES = 7;
+import { middleOf } from './series';
 
-/** When each frame was exposed, in ms from the first frame's timestamp. */
-export function steadyClock(timeMs) {
-	const count = timeMs.length;
-	const stamps = Float64Array.from(timeMs, (time) => time - timeMs[0]);
-	let hurried = 0;
-	for (let index = 1; index < count; index++) {
-		if (stamps[index] - stamps[index - 1] < (0.75 * stamps[count - 1]) / count) hurried++;
+/** A late callback has caught up within this many frames; a dropped frame never does. */
+const CATCH_UP_FRAMES = 5;
+const SMOOTHING_FRAMES = 10;
+const MIN_GAP_MS = 1;
+/** Pure callback jitter gives -0.5, and frames that are truly uneven give 0 or more. */
+const JITTER_CORRELATION = -0.2;
+
+/** Whether long gaps tend to be followed by short ones, which only late timestamps explain. */
+function isJittery(gapsMs, periodMs) {
+	// Capped, so that a few dropped frames do not outweigh everything else.
+	const capMs = periodMs / 4;
+	let power = 0;
+	let shared = 0;
+	let prior = 0;
+	for (let index = 0; index < gapsMs.length; index++) {
+		const excess = Math.max(-capMs, Math.min(capMs, gapsMs[index] - periodMs));
+		power += excess * excess;
+		shared += excess * prior;
+		prior = excess;
 	}
-	const isJittery = hurried > 0.02 * count;
-	return stamps.map((stamp, index) => {
-		const reach = Math.min(isJittery ? REACH_FRAMES : 0, index, count - 1 - index);
-		let sum = 0;
-		for (let near = index - reach; near <= index + reach; near++) sum += stamps[near];
-		return sum / (2 * reach + 1) + index * 1e-6;
-	});
+	return shared < JITTER_CORRELATION * power;
+}
+
+/** When the sensor's steady clock ticked for each frame, skipping the ticks of dropped frames. */
+function sensorTicks(stampsMs, periodMs) {
+	const count = stampsMs.length;
+	const ticksMs = new Float64Array(count);
+	let earliestMs = 0;
+	for (let index = 0; index < count; index++) {
+		// Stamps are late but never early, so the next few frames bound when this one was exposed.
+		let boundMs = stampsMs[index];
+		for (let ahead = 1; ahead <= CATCH_UP_FRAMES && index + ahead < count; ahead++) {
+			boundMs = Math.min(boundMs, stampsMs[index + ahead] - ahead * periodMs);
+		}
+		if (index === 0) {
+			earliestMs = boundMs;
+			continue;
+		}
+		const stepMs = Math.max(1, Math.round((boundMs - earliestMs) / periodMs)) * periodMs;
+		ticksMs[index] = ticksMs[index - 1] + stepMs;
+		earliestMs += stepMs + (boundMs - earliestMs - stepMs) / CATCH_UP_FRAMES;
+	}
+	return ticksMs;
+}
+
+/**
+ * When each frame was exposed, in ms from the first, rising strictly. Sensor timestamps are kept as
+ * they are; ones that jitter, because they were taken in a callback, are put back on a steady clock.
+ */
+export function frameClock(timeMs) {
+	const count = timeMs.length;
+	const stampsMs = new Float64Array(count);
+	const gapsMs = new Float64Array(count - 1);
+	const pairsMs = new Array(count >> 1).fill(0);
+	for (let index = 1; index < count; index++) {
+		stampsMs[index] = timeMs[index] - timeMs[0];
+		gapsMs[index - 1] = timeMs[index] - timeMs[index - 1];
+		pairsMs[(index - 1) >> 1] += gapsMs[index - 1];
+	}
+	// Late frames often come in pairs, a long gap and a short one, so single gaps have no clear middle.
+	const periodMs = middleOf(pairsMs) / 2;
+	if (!isJittery(gapsMs, periodMs)) return stampsMs;
+
+	const ticksMs = sensorTicks(stampsMs, periodMs);
+	const totalDelayMs = new Float64Array(count + 1);
+	for (let index = 0; index < count; index++) {
+		totalDelayMs[index + 1] = totalDelayMs[index] + stampsMs[index] - ticksMs[index];
+	}
+	const clockMs = new Float64Array(count);
+	for (let index = 1; index < count; index++) {
+		const from = Math.max(0, index - SMOOTHING_FRAMES);
+		const to = Math.min(count, index + SMOOTHING_FRAMES + 1);
+		const atMs = ticksMs[index] + (totalDelayMs[to] - totalDelayMs[from]) / (to - from);
+		clockMs[index] = Math.max(atMs, clockMs[index - 1] + MIN_GAP_MS);
+	}
+	return clockMs;
 }

@@ -37,16 +37,3 @@ export function bandPass(samples, { lowHz, highHz }) {
 	}
 	return filtered;
 }
-
-/** The value of `samples` at a fractional `position`, held level beyond both ends. */
-export function sampleAt(samples, position) {
-	if (position <= 0) return samples[0];
-	if (position >= samples.length - 1) return samples[samples.length - 1];
-	const index = position | 0;
-	return samples[index] + (position - index) * (samples[index + 1] - samples[index]);
-}
-
-/** The upper median of `values`, which are left in their order; undefined when there are none. */
-export function middleOf(values) {
-	return new Float64Array(values).sort()[values.length >> 1];
-}

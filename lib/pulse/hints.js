@@ -16,6 +16,7 @@ export const REASON_HINTS = {
 	low_frame_rate: 'The camera ran too slowly. Turn off battery saving and try again.',
 	too_dark: 'The picture was too dark. Use the lens nearest the torch.',
 	no_pulse: 'No pulse was found. Warm your hands, and rest a fingertip lightly on the lens.',
+	pulse_lost: 'The pulse was lost for too long. Keep your finger on the lens until the end.',
 	unsteady: 'Too many beats were unclear. Rest your hand on a table and try not to talk.',
 	too_few_beats: 'Too few clear beats were counted. Keep still for the whole countdown.',
 };

@@ -1,21 +1,51 @@
-import { CHANNELS, readBestChannel } from './channel';
-import { steadyClock } from './clock';
-import { MIN_INTERVALS, MIN_QUALITY } from './rules';
+import { hasLostTooMuch } from './blocks';
+import { readChannel } from './channel';
+import { frameClock } from './clock';
+import { CHANNELS, isDark, isTooSlow, spanMs, tidyFrames } from './frames';
+import { MIN_INTERVALS, MIN_QUALITY, READING_MS } from './rules';
 
-export { READING_MS } from './rules';
+export { READING_MS };
 
 const discard = (reason, qualityScore = 0) => ({ valid: false, reason, qualityScore });
 
-export function analyzePulse(frames, kind) {
-	if (!(frames?.timeMs?.length > 100)) return discard('too_short');
-	if (!['timeMs', ...CHANNELS].every((name) => frames[name].every(Number.isFinite))) {
-		return discard('bad_frames');
-	}
-	const { hasPulse, channel, ...figures } = readBestChannel(steadyClock(frames.timeMs), frames);
-	if (!hasPulse) return discard('no_pulse');
-	if (figures.qualityScore < MIN_QUALITY) return discard('unsteady', figures.qualityScore);
-	if (figures.rrIntervalsMs.length < MIN_INTERVALS[kind]) {
-		return discard('too_few_beats', figures.qualityScore);
-	}
+function isMostlyDark({ red, green, blue }) {
+	const dark = red.filter((level, index) => isDark(level, green[index], blue[index]));
+	return dark.length > red.length / 2;
+}
+
+function judge(figures, kind) {
+	if (!figures) return discard('no_pulse');
+	const { qualityScore, rrIntervalsMs } = figures;
+	if (qualityScore < MIN_QUALITY) return discard('unsteady', qualityScore);
+	if (rrIntervalsMs.length < MIN_INTERVALS[kind]) return discard('too_few_beats', qualityScore);
 	return { valid: true, ...figures, ...(kind === 'hr_only' && { rmssdMs: null, sdnnMs: null }) };
+}
+
+/**
+ * Heart rate and HRV from a fingertip recording: the equal-length arrays `timeMs`, `red`, `green` and
+ * `blue` (mean levels, 0 to 255). `kind` is 'hrv_hr' or 'hr_only', whose rmssdMs and sdnnMs are null.
+ *
+ * Returns `{ valid: true, heartRateBpm, rmssdMs, sdnnMs, rrIntervalsMs, rrTimesMs, qualityScore }`,
+ * where `rrTimesMs` says when each accepted interval ended, from the first frame. Unusable frames
+ * never throw: they give `{ valid: false, reason, qualityScore }`, with a key of REASON_HINTS.
+ */
+export function analyzePulse(recording, kind) {
+	if (!READING_MS[kind]) throw new Error(`Unknown kind of reading: ${kind}`);
+	const frames = tidyFrames(recording);
+	if (!frames) return discard('bad_frames');
+	if (spanMs(frames) < READING_MS[kind] / 2) return discard('too_short');
+	if (isTooSlow(frames)) return discard('low_frame_rate');
+	if (isMostlyDark(frames)) return discard('too_dark');
+
+	const clockMs = frameClock(frames.timeMs);
+	let closest = discard('no_pulse');
+	for (const channel of CHANNELS) {
+		const result = judge(readChannel(clockMs, frames[channel], kind), kind);
+		if (result.valid) {
+			const likeliestFirst = [channel, ...CHANNELS.filter((other) => other !== channel)];
+			return hasLostTooMuch(frames, kind, likeliestFirst) ? discard('pulse_lost') : result;
+		}
+		if (result.qualityScore > closest.qualityScore) closest = result;
+	}
+	return closest;
 }

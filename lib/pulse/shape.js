@@ -1,60 +1,74 @@
-import { sampleSkewness } from 'simple-statistics';
-import { runningMiddle } from './beats';
-import { bandPass, middleOf, SAMPLE_MS, sampleAt } from './filter';
+import { bandPass, SAMPLE_MS } from './filter';
+import { middleOf, runningMiddle, sampleAt, spacingsOf } from './series';
 
 const P = globalThis.P ?? {};
-const TIMING_BAND = { lowHz: P.lo ?? 0.5, highHz: P.hi ?? 4 };
-const OUTLINE_POINTS = 16;
-const MIN_LIKENESS = P.like ?? 0.85;
-const MAX_SIZE_RATIO = P.size ?? 1.8;
-
-/** The fractional sample of the peak of `slope` that is uphill from `start`. */
-function steepestNear(slope, start) {
-	let index = start;
-	while (index < slope.length - 2 && slope[index + 1] > slope[index]) index++;
-	while (index > 1 && slope[index - 1] > slope[index]) index--;
-	const bend = slope[index - 1] - 2 * slope[index] + slope[index + 1];
-	return bend < 0 ? index + (slope[index - 1] - slope[index + 1]) / (2 * bend) : index;
-}
+/** A beat's outline is its slope at this many points, across its rise and the turn on each side. */
+const OUTLINE_POINTS = 12;
+const OUTLINE_MS = 400;
+const MAX_MISFIT = P.wrong ?? 0.6;
+const MAX_SIZE_RATIO = P.size ?? 2;
+/** Keeps the second harmonic at 190 bpm, and drops most sensor noise. */
+const ASYMMETRY_BAND = { lowHz: 0.3, highHz: 8 };
 
 function outlineAt(slope, position, width) {
 	const outline = [];
 	for (let point = 0; point < OUTLINE_POINTS; point++) {
-		outline.push(sampleAt(slope, position + (point / OUTLINE_POINTS - 0.5) * width));
+		outline.push(sampleAt(slope, position + (point / (OUTLINE_POINTS - 1) - 0.5) * width));
 	}
 	return outline;
 }
 
-function typicalOutline(outlines) {
-	return outlines[0].map((_, point) => middleOf(outlines.map((outline) => outline[point])));
-}
-
-function likeness(first, second) {
+/** What is left of `outline` beside the best-fitting multiple of `typical`, as a share of that. */
+function misfitOf(outline, typical) {
 	let shared = 0;
-	let firstPower = 0;
-	let secondPower = 0;
+	let ownPower = 0;
+	let typicalPower = 0;
 	for (let point = 0; point < OUTLINE_POINTS; point++) {
-		shared += first[point] * second[point];
-		firstPower += first[point] * first[point];
-		secondPower += second[point] * second[point];
+		shared += outline[point] * typical[point];
+		ownPower += outline[point] * outline[point];
+		typicalPower += typical[point] * typical[point];
 	}
-	return shared / Math.sqrt(firstPower * secondPower);
+	if (!(shared > 0)) return Infinity;
+	return Math.sqrt(Math.max(0, (ownPower * typicalPower) / (shared * shared) - 1));
 }
 
-export function inspectBeats(slope, found) {
-	const smooth = bandPass(slope, TIMING_BAND);
-	const positions = found.map((index) => steepestNear(smooth, index));
-	const period = middleOf(positions.slice(1).map((position, index) => position - positions[index]));
-	const outlines = positions.map((position) => outlineAt(smooth, position, period * (P.w ?? 0.8)));
-	const typical = typicalOutline(outlines);
-	const sizes = positions.map((position) => sampleAt(smooth, position));
-	const usualSizes = runningMiddle(sizes, 5);
-	const beats = positions.map((position, index) => ({
-		timeMs: (position + 0.5) * SAMPLE_MS,
-		isSound:
-			likeness(outlines[index], typical) >= MIN_LIKENESS &&
-			Math.abs(Math.log(sizes[index] / usualSizes[index])) <= Math.log(MAX_SIZE_RATIO),
-	}));
-	const cycle = typicalOutline(positions.map((position) => outlineAt(slope, position, period)));
-	return { beats, asymmetry: sampleSkewness(cycle) };
+/**
+ * `{ misfit, isSound }` for the beat at each of `positions` (two or more). A sound beat has roughly
+ * the shape of the reading's median beat, and roughly the size of its neighbours.
+ */
+export function compareShapes(slope, positions) {
+	const width = Math.min(OUTLINE_MS / SAMPLE_MS, middleOf(spacingsOf(positions)));
+	const outlines = positions.map((position) => outlineAt(slope, position, width));
+	const typical = outlines[0].map((_, point) => middleOf(outlines.map((each) => each[point])));
+	const sizes = positions.map((position) => sampleAt(slope, position));
+	return runningMiddle(sizes, 5).map((usualSize, index) => {
+		const misfit = misfitOf(outlines[index], typical);
+		const ratio = Math.max(sizes[index] / usualSize, usualSize / sizes[index]);
+		return { misfit, isSound: misfit <= MAX_MISFIT && ratio > 0 && ratio <= MAX_SIZE_RATIO };
+	});
+}
+
+// Runs over every sample, so it works in place where a library's version would need a copy.
+function skewnessBetween(samples, from, to) {
+	const count = to - from;
+	let sum = 0;
+	for (let index = from; index < to; index++) sum += samples[index];
+	const mean = sum / count;
+	let squares = 0;
+	let cubes = 0;
+	for (let index = from; index < to; index++) {
+		const deviation = samples[index] - mean;
+		squares += deviation * deviation;
+		cubes += deviation * deviation * deviation;
+	}
+	return squares > 0 ? cubes / count / (squares / count) ** 1.5 : 0;
+}
+
+/**
+ * The median skewness of `slope` from each of the `found` samples to the next. A pulse darkens fast
+ * and recovers slowly, which gives 1 to 3; flicker and tapping go both ways alike, which gives 0.
+ */
+export function asymmetryOf(slope, found) {
+	const wide = bandPass(slope, ASYMMETRY_BAND);
+	return middleOf(found.slice(1).map((end, index) => skewnessBetween(wide, found[index], end)));
 }

@@ -1,0 +1,40 @@
+import { quickselect } from 'simple-statistics';
+
+/** The value of `samples` at a fractional `position`, held level beyond both ends. */
+export function sampleAt(samples, position) {
+	if (position <= 0) return samples[0];
+	if (position >= samples.length - 1) return samples[samples.length - 1];
+	const index = position | 0;
+	return samples[index] + (position - index) * (samples[index + 1] - samples[index]);
+}
+
+/** The upper median of the array `values`, which is left in its order; undefined when it is empty. */
+export function middleOf(values) {
+	const copy = values.slice();
+	quickselect(copy, copy.length >> 1);
+	return copy[copy.length >> 1];
+}
+
+/** Each of `values` replaced by the median of those within `reach` places of it. */
+export function runningMiddle(values, reach) {
+	return values.map((_, index) =>
+		middleOf(values.slice(Math.max(0, index - reach), index + reach + 1))
+	);
+}
+
+/** How far each of `values` lies past the one before it; one shorter than `values`. */
+export function spacingsOf(values) {
+	return values.slice(1).map((value, index) => value - values[index]);
+}
+
+/** The index of the first of the rising `values` that is `limit` or more; their length if none is. */
+export function firstReaching(values, limit) {
+	let low = 0;
+	let high = values.length;
+	while (low < high) {
+		const middle = (low + high) >> 1;
+		if (values[middle] < limit) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}

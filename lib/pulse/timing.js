@@ -1,0 +1,48 @@
+import { SAMPLE_MS } from './filter';
+import { firstReaching, middleOf } from './series';
+
+const P = globalThis.P ?? {};
+/** Wider than the band that finds beats, which keeps each beat's edge sharp. */
+export const TIMING_BAND = { lowHz: P.lo ?? 0.5, highHz: 4 };
+/** A rise lasts about twice this long, and cannot be timed across a longer gap than the next. */
+const HALF_RISE_MS = 60;
+const MAX_GAP_MS = P.gap ?? 90;
+const DOUBTFUL_MISFIT = P.doubt ?? 0.2;
+const OFF_RHYTHM_RATIO = P.z ?? 2;
+
+/** The fractional sample of the peak of `slope` that is uphill from `start`: the steepest rise. */
+export function steepestNear(slope, start) {
+	let index = start;
+	while (index < slope.length - 2 && slope[index + 1] > slope[index]) index++;
+	while (index > 1 && slope[index - 1] > slope[index]) index--;
+	const bend = slope[index - 1] - 2 * slope[index] + slope[index + 1];
+	return bend < 0 ? index + (slope[index - 1] - slope[index + 1]) / (2 * bend) : index;
+}
+
+/** A slope's sample lies halfway between the two levels that it was taken from. */
+export const timeOfSample = (position) => (position + 0.5) * SAMPLE_MS;
+
+function risesInGap(clockMs, timeMs) {
+	const first = Math.max(1, firstReaching(clockMs, timeMs - HALF_RISE_MS));
+	for (let frame = first; clockMs[frame - 1] < timeMs + HALF_RISE_MS; frame++) {
+		if (clockMs[frame] - clockMs[frame - 1] > MAX_GAP_MS) return true;
+	}
+	return false;
+}
+
+/**
+ * `beats` with those that are too roughly timed for HRV marked unsound: ones that rose while frames
+ * were missing, and ones that are both slightly misshapen and far off their neighbours' rhythm.
+ * Neither of those two signs is enough alone, since a clean beat off the rhythm is real variability.
+ */
+export function maskMistimed(beats, clockMs) {
+	const offsetsMs = beats.map(({ timeMs }, index) => {
+		const [before, after] = [beats[index - 1], beats[index + 1]];
+		return before && after ? Math.abs(timeMs - (before.timeMs + after.timeMs) / 2) : 0;
+	});
+	const farMs = OFF_RHYTHM_RATIO * middleOf(offsetsMs);
+	return beats.map(({ timeMs, misfit, isSound }, index) => {
+		const isDisplaced = misfit > DOUBTFUL_MISFIT && offsetsMs[index] > farMs;
+		return { timeMs, misfit, isSound: isSound && !isDisplaced && !risesInGap(clockMs, timeMs) };
+	});
+}
