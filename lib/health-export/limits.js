@@ -8,6 +8,9 @@ export const MAX_EXPORT_BYTES = MAX_EXPORT_GB * 1024 * MB;
 export const MAX_ELEMENT_MB = 1;
 export const MAX_ELEMENT_CHARS = MAX_ELEMENT_MB * MB;
 
+/** Heart and sleep samples in one export, which wait in memory at 20 bytes each. */
+export const MAX_SAMPLES = 10_000_000;
+
 /** Real exports nest four deep. */
 export const MAX_DEPTH = 32;
 

@@ -1,5 +1,5 @@
 import { AppError } from '@/lib/errors';
-import { MAX_ELEMENT_MB, MAX_EXPORT_GB } from './limits';
+import { MAX_ELEMENT_MB, MAX_EXPORT_GB, MAX_SAMPLES } from './limits';
 
 const PICK_EXPORT = 'Choose the export.zip from the Health app, or the export.xml inside it.';
 const EXPORT_AGAIN = 'Export it from the Health app again.';
@@ -7,6 +7,7 @@ const EXPORT_AGAIN = 'Export it from the Health app again.';
 const MESSAGES = {
 	empty: `This file is empty. ${EXPORT_AGAIN}`,
 	too_large: `This export is larger than the limit of ${MAX_EXPORT_GB} GB.`,
+	too_many_samples: `This export has more than the limit of ${MAX_SAMPLES / 1e6} million heart and sleep records.`,
 	wrong_file: `This file is not an Apple Health export. ${PICK_EXPORT}`,
 	clinical_file: `This is the clinical copy (export_cda.xml), which has no HRV or sleep. ${PICK_EXPORT}`,
 	wrong_zip: `This zip holds no Apple Health export. ${PICK_EXPORT}`,

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/lib/days';
 import { zoneOffsetMinutes } from '@/lib/time-zone';
 import { parseDecimal, parseInstant } from './fields';
+import { deriveId } from './sample-id';
 
 const TO_MS = new Map([
 	['ms', 1],
@@ -12,13 +13,12 @@ const TO_BPM = new Map([
 	['count/s', 60],
 ]);
 
-// `code` is part of every stored id: changing one would duplicate what was imported before.
 const KINDS = {
-	HKQuantityTypeIdentifierHeartRate: { type: 'hr', code: 'h', units: TO_BPM },
-	HKQuantityTypeIdentifierRestingHeartRate: { type: 'resting_hr', code: 'r', units: TO_BPM },
-	HKQuantityTypeIdentifierHeartRateVariabilitySDNN: { type: 'hrv_sdnn', code: 'd', units: TO_MS },
-	HKQuantityTypeIdentifierHeartRateVariabilityRMSSD: { type: 'hrv_rmssd', code: 'm', units: TO_MS },
-	HKCategoryTypeIdentifierSleepAnalysis: { type: 'sleep_asleep', code: 's' },
+	HKQuantityTypeIdentifierHeartRate: { type: 'hr', units: TO_BPM },
+	HKQuantityTypeIdentifierRestingHeartRate: { type: 'resting_hr', units: TO_BPM },
+	HKQuantityTypeIdentifierHeartRateVariabilitySDNN: { type: 'hrv_sdnn', units: TO_MS },
+	HKQuantityTypeIdentifierHeartRateVariabilityRMSSD: { type: 'hrv_rmssd', units: TO_MS },
+	HKCategoryTypeIdentifierSleepAnalysis: { type: 'sleep_asleep' },
 };
 export const RECORD_TYPES = Object.keys(KINDS);
 
@@ -52,12 +52,6 @@ function readQuantity({ value, unit }, units) {
 	return amount === null || !factor ? null : amount * factor;
 }
 
-/** From what was measured and when, so neither the export's offset nor a device's name counts. */
-function deriveId(code, start, end, value) {
-	const seconds = (ms) => (ms / 1000).toString(36);
-	return `x${code}${seconds(start)}:${seconds(end - start)}:${value ?? ''}`;
-}
-
 /**
  * A function from a Record's attributes to a health sample, or to the reason that there is none:
  * 'InBed', 'Awake' or 'Unreadable'.
@@ -65,7 +59,7 @@ function deriveId(code, start, end, value) {
 export function createSampleReader() {
 	const originOf = createOriginLookup();
 	return (attributes, zoneName) => {
-		const { type, code, units } = KINDS[attributes.type];
+		const { type, units } = KINDS[attributes.type];
 		let value = null;
 		if (units) {
 			value = readQuantity(attributes, units);
@@ -82,7 +76,7 @@ export function createSampleReader() {
 		if (!units && end - start > DAY_MS) return 'Unreadable';
 
 		const { origin, originName } = originOf(attributes);
-		const externalId = deriveId(code, start, end, value);
+		const externalId = deriveId(type, start, end, value);
 		const offsetMinutes = zoneOffsetMinutes(zoneName, start);
 		return { externalId, type, start, end, value, origin, originName, offsetMinutes };
 	};
