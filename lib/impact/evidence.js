@@ -7,7 +7,7 @@ const INTERVAL_MISS_RATE = 0.05;
 // Half of the 5% that is promised, since no model of real HRV is exact.
 const FALSE_CLAIM_RATE = 0.025;
 // An insight is looked for every day, which gives chance many more tries than one look does.
-const DAILY_LOOK_MARGIN = 0.4;
+const DAILY_LOOK_MARGIN = 0.6;
 
 /** Student's two-sided critical value, by the Cornish-Fisher expansion around the normal one. */
 function criticalValue(rate, freedom) {

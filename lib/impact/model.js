@@ -19,6 +19,12 @@ export const termOf = (sides, priorSd = HABIT_PRIOR_SD) => ({
 /** A term for the mornings whose side is unknown, so that they do not count as "without". */
 export const unknownTermOf = (sides) => termOf(sides.map((side) => side === null));
 
+/** A steady rise from the first morning to the last, such as getting fitter gives. */
+function trendTermOf(numbers) {
+	const span = numbers[numbers.length - 1] - numbers[0] + 1;
+	return { column: numbers.map((number) => (number - numbers[0]) / span), priorSd: HABIT_PRIOR_SD };
+}
+
 /** Each factor with the side that each morning falls on, and the counts of both sides. */
 export function tabulate(mornings, tags) {
 	return tags.map((tag) => {
@@ -28,19 +34,20 @@ export function tabulate(mornings, tags) {
 }
 
 /**
- * Fits `terms` to `values`, adjusted for weekends, unlogged days and the factors in `others`.
+ * Fits `terms` to `values`, adjusted for a steady trend, weekends, unlogged days and the factors in `others`.
  * Short sleep is never adjusted for: it comes after the day's habits, so holding it fixed would
  * hide the effect of those that shorten the night.
  */
 export function fitAdjusted({ mornings, values, terms, others }) {
+	const numbers = mornings.map(({ number }) => number);
 	const adjustments = [
+		trendTermOf(numbers),
 		...others
 			.filter(({ tag, daysWith }) => tag !== SHORT_SLEEP && daysWith >= MIN_DAYS_TO_ADJUST)
 			.map(({ sides }) => termOf(sides)),
 		termOf(mornings.map(isWeekend), WEEKEND_PRIOR_SD),
 		termOf(mornings.map(({ tags }) => tags === null)),
 	];
-	const numbers = mornings.map(({ number }) => number);
 	return regress(numbers, values, [...terms, ...adjustments]).slice(0, terms.length);
 }
 

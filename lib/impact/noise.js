@@ -4,12 +4,15 @@
 
 const DRIFT_KEPT_PER_DAY = 0.97;
 const CARRY_KEPT_PER_DAY = 0.5;
-const VARIANCE_RATIOS = { drift: [0.03, 0.3, 1.5], carry: [0.03, 0.4, 1.5] };
 
-/** The candidate mixes. Each is the variance of drift and of carry-over when white noise has 1. */
-export const NOISE_MIXES = VARIANCE_RATIOS.drift.flatMap((drift) =>
-	VARIANCE_RATIOS.carry.map((carry) => ({ drift, carry }))
-);
+/** A mix is the variance of drift and of carry-over when white noise has 1. */
+export const TYPICAL_MIX = { drift: 0.5, carry: 0.4 };
+
+/** The candidates, from almost none of either to HRV that is mostly a slow rise or fall. */
+export const NOISE_MIXES = [
+	...[0.05, 0.4, 2].flatMap((drift) => [0.05, 0.5, 2].map((carry) => ({ drift, carry }))),
+	{ drift: 10, carry: 0.5 },
+];
 
 /** How much drift and carry-over survive from each morning to the next. Days must ascend. */
 export function decayBetween(dayNumbers) {
