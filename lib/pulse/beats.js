@@ -6,8 +6,10 @@ const FINDING_BAND = { lowHz: 0.7, highHz: 3.5 };
 /** Shares of the usual beat's steepness: a rise that sets the rhythm, and one that may be a beat. */
 const CLEAR_RISE = 0.7;
 const FAINT_RISE = 0.3;
-/** Of two rises closer than this share of the rhythm, only the steeper is a beat. */
+/** Of two rises closer than this share of the rhythm, a clearly weaker one is no beat. */
 const REFRACTORY = 0.6;
+/** The same for rises of like size, which deep breathing can bring much closer than usual. */
+const EQUALS_REFRACTORY = 0.4;
 /** Filters have not settled this close to either end. */
 const EDGE = 0.25 * SAMPLE_HZ;
 
@@ -25,6 +27,12 @@ function findRises(slope) {
 	return rises;
 }
 
+function areTwoBeats(first, second, rhythm) {
+	const areEquals =
+		Math.min(first.height / second.height, second.height / first.height) >= CLEAR_RISE;
+	return second.index - first.index >= (areEquals ? EQUALS_REFRACTORY : REFRACTORY) * rhythm;
+}
+
 /**
  * The sample at which each beat rises. The clear rises give the rhythm, which then tells a weak beat
  * (kept) from the second hump that follows a beat closely (dropped).
@@ -40,7 +48,7 @@ export function findBeats(slope) {
 	for (const rise of rises) {
 		while (place < rhythm.length - 1 && clear[place + 1].index < rise.index) place++;
 		const prior = beats[beats.length - 1];
-		if (!prior || rise.index - prior.index >= REFRACTORY * rhythm[place]) beats.push(rise);
+		if (!prior || areTwoBeats(prior, rise, rhythm[place])) beats.push(rise);
 		else if (rise.height > prior.height) beats[beats.length - 1] = rise;
 	}
 	return beats.map((beat) => beat.index).filter((at) => at >= EDGE && at < slope.length - EDGE);

@@ -6,7 +6,7 @@ import { asymmetryOf, compareShapes } from './shape';
 import { maskMistimed, steepestNear, timeOfSample, TIMING_BAND } from './timing';
 
 const MIN_BEATS = 3;
-const MIN_ASYMMETRY = globalThis.P?.asym ?? 0.45;
+const MIN_ASYMMETRY = 0.45;
 /** A channel this bright has most of its pixels at their limit, which flattens the beats. */
 const CLIPPED_LEVEL = 254;
 const MAX_CLIPPED_SHARE = 0.25;
@@ -19,8 +19,14 @@ function isClipped(levels) {
 	return clipped > MAX_CLIPPED_SHARE * levels.length;
 }
 
+/** How far the heart rate would move if the rejection rules alone chose the intervals. */
+function rateDoubt(beats, { heartRateBpm }) {
+	const unmasked = beats.map(({ timeMs }) => ({ timeMs, isSound: true }));
+	return Math.abs(summarizeIntervals(judgeIntervals(unmasked)).heartRateBpm - heartRateBpm);
+}
+
 /**
- * Runs every stage on one colour channel, and returns the figures of `summarizeIntervals`; null when
+ * Runs every stage on one colour channel, and returns the figures of `summarizeIntervals` with `rateDoubtBpm`; null when
  * the channel is clipped or carries no pulse. Only 'hrv_hr' needs every beat timed finely.
  */
 export function readChannel(clockMs, levels, kind) {
@@ -36,7 +42,7 @@ export function readChannel(clockMs, levels, kind) {
 		misfit,
 		isSound,
 	}));
-	return summarizeIntervals(
-		judgeIntervals(kind === 'hrv_hr' ? maskMistimed(beats, clockMs) : beats)
-	);
+	const masked = kind === 'hrv_hr' ? maskMistimed(beats, clockMs) : beats;
+	const figures = summarizeIntervals(judgeIntervals(masked));
+	return { ...figures, rateDoubtBpm: rateDoubt(beats, figures) };
 }

@@ -6,6 +6,9 @@ import { MIN_INTERVALS, MIN_QUALITY, READING_MS } from './rules';
 
 export { READING_MS };
 
+/** Beyond this, the beats that were left out were faster or slower than the rest. */
+const MAX_RATE_DOUBT_BPM = 1.5;
+
 const discard = (reason, qualityScore = 0) => ({ valid: false, reason, qualityScore });
 
 function isMostlyDark({ red, green, blue }) {
@@ -13,11 +16,13 @@ function isMostlyDark({ red, green, blue }) {
 	return dark.length > red.length / 2;
 }
 
-function judge(figures, kind) {
-	if (!figures) return discard('no_pulse');
+function judge(reading, kind) {
+	if (!reading) return discard('no_pulse');
+	const { rateDoubtBpm, ...figures } = reading;
 	const { qualityScore, rrIntervalsMs } = figures;
 	if (qualityScore < MIN_QUALITY) return discard('unsteady', qualityScore);
 	if (rrIntervalsMs.length < MIN_INTERVALS[kind]) return discard('too_few_beats', qualityScore);
+	if (rateDoubtBpm > MAX_RATE_DOUBT_BPM) return discard('unsteady', qualityScore);
 	return { valid: true, ...figures, ...(kind === 'hr_only' && { rmssdMs: null, sdnnMs: null }) };
 }
 

@@ -5,7 +5,8 @@ import { MIN_QUALITY, READING_MS } from './rules';
 import { createWaveform } from './waveform';
 
 const SEARCH_MS = 10000;
-const WINDOW_MS = 8000;
+/** Just enough for three intervals at 42 bpm. */
+const WINDOW_MS = 6500;
 const LOOK_EVERY_MS = 250;
 const MIN_LIVE_INTERVALS = 3;
 /** Noise can pass one look by chance, but seldom this many in a row. */

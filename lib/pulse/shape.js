@@ -1,12 +1,11 @@
 import { bandPass, SAMPLE_MS } from './filter';
 import { middleOf, runningMiddle, sampleAt, spacingsOf } from './series';
 
-const P = globalThis.P ?? {};
 /** A beat's outline is its slope at this many points, across its rise and the turn on each side. */
 const OUTLINE_POINTS = 12;
 const OUTLINE_MS = 400;
-const MAX_MISFIT = P.wrong ?? 0.6;
-const MAX_SIZE_RATIO = P.size ?? 2;
+const MAX_MISFIT = 0.6;
+const MAX_SIZE_RATIO = 2.5;
 /** Keeps the second harmonic at 190 bpm, and drops most sensor noise. */
 const ASYMMETRY_BAND = { lowHz: 0.3, highHz: 8 };
 

@@ -39,12 +39,13 @@ const LEAD_MS = 4000;
 /** Beats whose intervals swing with breathing and at random, scaled to the RMSSD asked for. */
 function simulateBeats(random, { durationMs, heartRateBpm, endHeartRateBpm, rmssdMs }) {
 	const fallBpm = heartRateBpm - (endHeartRateBpm ?? heartRateBpm);
-	const breathMs = random.uniform(3500, 5500);
+	const beatsPerBreath = random.uniform(3.5, 7);
 	const steady = [];
 	for (let timeMs = -LEAD_MS - random.uniform(0, 1000); timeMs < durationMs + 2 * LEAD_MS;) {
 		const progress = (1 - Math.exp((-2 * Math.max(0, timeMs)) / durationMs)) / (1 - Math.exp(-2));
 		const periodMs = 60000 / (heartRateBpm - fallBpm * Math.min(1, progress));
-		const swing = Math.sin((2 * Math.PI * timeMs) / breathMs) + random.uniform(-0.4, 0.4);
+		const swing =
+			Math.sin((2 * Math.PI * steady.length) / beatsPerBreath) + random.uniform(-0.4, 0.4);
 		steady.push({ timeMs, periodMs, swing });
 		timeMs += periodMs;
 	}
@@ -125,4 +126,14 @@ export function simulatePulse(options) {
 	}
 	const beatTimesMs = beats.map((beat) => beat.timeMs).filter((at) => at >= 0 && at <= durationMs);
 	return { frames, beatTimesMs };
+}
+
+/** A recording's frames one by one, as a live reading takes them. */
+export function frameList({ timeMs, red, green, blue }) {
+	return timeMs.map((atMs, at) => ({
+		timeMs: atMs,
+		red: red[at],
+		green: green[at],
+		blue: blue[at],
+	}));
 }

@@ -1,14 +1,14 @@
 import { SAMPLE_MS } from './filter';
 import { firstReaching, middleOf } from './series';
 
-const P = globalThis.P ?? {};
 /** Wider than the band that finds beats, which keeps each beat's edge sharp. */
-export const TIMING_BAND = { lowHz: P.lo ?? 0.5, highHz: 4 };
+export const TIMING_BAND = { lowHz: 0.5, highHz: 4 };
 /** A rise lasts about twice this long, and cannot be timed across a longer gap than the next. */
 const HALF_RISE_MS = 60;
-const MAX_GAP_MS = P.gap ?? 90;
-const DOUBTFUL_MISFIT = P.doubt ?? 0.2;
-const OFF_RHYTHM_RATIO = P.z ?? 2;
+const MAX_GAP_MS = 90;
+/** A beat is displaced when it passes both: this misfit, and this multiple of the usual offset. */
+const DOUBTFUL_MISFIT = 0.2;
+const OFF_RHYTHM_RATIO = 2;
 
 /** The fractional sample of the peak of `slope` that is uphill from `start`: the steepest rise. */
 export function steepestNear(slope, start) {
