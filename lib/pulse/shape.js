@@ -6,6 +6,8 @@ const OUTLINE_POINTS = 12;
 const OUTLINE_MS = 400;
 const MAX_MISFIT = 0.6;
 const MAX_SIZE_RATIO = 2.5;
+/** A beat this many usual intervals after the last one follows beats that were missed. */
+const MAX_SPACING_RATIO = 1.75;
 /** Keeps the second harmonic at 190 bpm, and drops most sensor noise. */
 const ASYMMETRY_BAND = { lowHz: 0.3, highHz: 8 };
 
@@ -33,17 +35,22 @@ function misfitOf(outline, typical) {
 
 /**
  * `{ misfit, isSound }` for the beat at each of `positions` (two or more). A sound beat has roughly
- * the shape of the reading's median beat, and roughly the size of its neighbours.
+ * the shape of the reading's median beat, roughly the size of its neighbours, and no missed beat
+ * before it.
  */
 export function compareShapes(slope, positions) {
-	const width = Math.min(OUTLINE_MS / SAMPLE_MS, middleOf(spacingsOf(positions)));
+	const spacings = spacingsOf(positions);
+	const usualSpacing = middleOf(spacings);
+	const width = Math.min(OUTLINE_MS / SAMPLE_MS, usualSpacing);
 	const outlines = positions.map((position) => outlineAt(slope, position, width));
 	const typical = outlines[0].map((_, point) => middleOf(outlines.map((each) => each[point])));
 	const sizes = positions.map((position) => sampleAt(slope, position));
 	return runningMiddle(sizes, 5).map((usualSize, index) => {
 		const misfit = misfitOf(outlines[index], typical);
 		const ratio = Math.max(sizes[index] / usualSize, usualSize / sizes[index]);
-		return { misfit, isSound: misfit <= MAX_MISFIT && ratio > 0 && ratio <= MAX_SIZE_RATIO };
+		const hasUsualSize = ratio > 0 && ratio <= MAX_SIZE_RATIO;
+		const followsMiss = index > 0 && spacings[index - 1] > MAX_SPACING_RATIO * usualSpacing;
+		return { misfit, isSound: misfit <= MAX_MISFIT && hasUsualSize && !followsMiss };
 	});
 }
 
