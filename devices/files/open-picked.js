@@ -15,6 +15,8 @@ export function openPicked({ uri, size: listedSize }) {
 		// A provider that streams from the cloud gives a handle with no size, whose reads then fail.
 		size: handle.size || listedSize || 0,
 		async read(offset, length) {
+			// The read is synchronous; without a real pause no touch would get through an import.
+			await new Promise((resolve) => setTimeout(resolve));
 			handle.offset = offset;
 			return handle.readBytes(length);
 		},

@@ -4,21 +4,24 @@ import { MAX_EXPORT_BYTES } from './limits';
 import { exportProblem } from './problems';
 import { findEntryData } from './zip-directory';
 
-const READ_BYTES = 1024 * 1024;
+const CHUNKS_PER_READ = 4;
 const PLAIN_CHUNK_BYTES = 64 * 1024;
 // An export packs about 25 to 1, and no input can pack better than about 1,000 to 1.
 const PACKED_CHUNK_BYTES = 4 * 1024;
 const STORED = 0;
 const DEFLATED = 8;
 
-/** Reads in large blocks, since each read crosses to the platform, and hands out small chunks. */
+/** Each read of the file is also the screen's turn, so one yields only a few hundred kB of XML. */
 export function streamRange(file, offset, length, chunkBytes = PLAIN_CHUNK_BYTES) {
 	let block = new Uint8Array(0);
 	let given = 0;
 	return async () => {
 		if (given === length) return null;
 		if (block.length === 0) {
-			block = await file.read(offset + given, Math.min(READ_BYTES, length - given));
+			block = await file.read(
+				offset + given,
+				Math.min(CHUNKS_PER_READ * chunkBytes, length - given)
+			);
 			if (block.length === 0) throw exportProblem('cut_off');
 		}
 		const bytes = block.subarray(0, chunkBytes);

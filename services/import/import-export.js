@@ -1,0 +1,58 @@
+import { updateSyncState } from '@/db/sync-state';
+import { AppError } from '@/lib/errors';
+import { createExportSource } from '@/lib/health-export';
+import { createSampleHold } from '@/lib/health-export/sample-hold';
+import { refreshDays } from '@/services/days/refresh-days';
+import { storePage } from '@/services/sync/store-page';
+import { requireAllowance, spendAllowance } from '@/services/tier';
+
+async function readWholeFile(file, report) {
+	const source = createExportSource(file);
+	const hold = createSampleHold();
+	let page = { nextAnchor: null, hasMore: true, progress: 0 };
+	while (page.hasMore) {
+		report('reading', page.progress);
+		page = await source.readSince(page.nextAnchor);
+		page.samples.forEach(hold.add);
+	}
+	return { hold, unreadable: page.unreadable };
+}
+
+async function storeHeld(sql, app, hold, report) {
+	const added = {};
+	const changedDates = new Set();
+	for (let batch = 0; batch < hold.batchCount(); batch++) {
+		report('saving', batch / hold.batchCount());
+		const page = { samples: hold.samplesOf(batch), deletedIds: [], snapshots: [] };
+		const stored = await storePage(sql, app, page, { imported: true });
+		for (const date of stored.changedDates) changedDates.add(date);
+		for (const [type, count] of Object.entries(stored.added))
+			added[type] = (added[type] ?? 0) + count;
+	}
+	await refreshDays(sql, [...changedDates]);
+	await updateSyncState(sql, { lastSyncAt: app.clock.now(), lastAdded: added });
+	await spendAllowance(sql, app, 'manual_sync');
+	report('saving', 1);
+	return added;
+}
+
+/**
+ * Imports an Apple Health export, all or nothing. The file is read to its end while the database
+ * stays free for the screens, and is then stored in one transaction.
+ * @param {{ signal?: AbortSignal, onProgress?: Function }} [options] Progress is
+ *   `{ phase: 'reading' | 'saving', fraction }`. Aborting rejects with the code `cancelled`.
+ * @returns {Promise<{ added: object, unreadable: number }>} `added` counts new samples by type
+ */
+export function importExport(app, file, { signal, onProgress } = {}) {
+	function report(phase, fraction) {
+		onProgress?.({ phase, fraction });
+		if (signal?.aborted) throw new AppError('cancelled', 'Import cancelled. Nothing was changed.');
+	}
+
+	return app.syncQueue(async () => {
+		await requireAllowance(app, 'manual_sync');
+		const { hold, unreadable } = await readWholeFile(file, report);
+		const added = await app.db.write((sql) => storeHeld(sql, app, hold, report));
+		return { added, unreadable };
+	});
+}
