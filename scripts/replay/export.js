@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { open } from 'node:fs/promises';
+import { openDatabase } from '@/db/open';
+import { listSummaries } from '@/db/summaries';
+import { clock } from '@/devices/clock';
+import { dayRange, FIRST_DAY, LAST_DAY } from '@/lib/days';
+import { createApp } from '@/services/create-app';
+import { importExport } from '@/services/import/import-export';
+
+const FIELDS = ['morningHrvMs', 'restingHrBpm', 'sleepHours', 'recoveryScore', 'band'];
+
+async function importFrom(app, path) {
+	const handle = await open(path);
+	async function read(offset, length) {
+		const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
+		return buffer.subarray(0, bytesRead);
+	}
+	try {
+		return await importExport(app, { size: (await handle.stat()).size, read });
+	} finally {
+		await handle.close();
+	}
+}
+
+function everyDay(summaries) {
+	if (summaries.length === 0) return [];
+	const byDate = new Map(summaries.map((summary) => [summary.date, summary]));
+	return dayRange(summaries[0].date, summaries.at(-1).date).map((date) => ({
+		date,
+		...Object.fromEntries(FIELDS.map((field) => [field, byDate.get(date)?.[field] ?? null])),
+	}));
+}
+
+/** Imports the export at `path` into an empty database, in this process's zone, and gives its days. */
+export async function replayExport(path) {
+	const db = await openDatabase(':memory:');
+	// Node holds the database in memory, where a write-ahead log would be a second copy of it.
+	await db.read((sql) => sql.exec('PRAGMA journal_mode = MEMORY'));
+	const settings = { get: () => ({ isPremium: true }) };
+	try {
+		const { unreadable } = await importFrom(
+			createApp({ db, settings, clock, newId: randomUUID }),
+			path
+		);
+		if (unreadable > 0) console.error(`Records left out as unreadable: ${unreadable}`);
+		return everyDay(await db.read((sql) => listSummaries(sql, FIRST_DAY, LAST_DAY)));
+	} finally {
+		await db.close();
+	}
+}
