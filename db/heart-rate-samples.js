@@ -1,7 +1,7 @@
 // Background heart rate. `localMs` is the sample's wall clock written as if it were UTC, so that a
 // day is a range of the primary key; `idHash` stands in for the store's long id.
 import { MAX_BPM, MIN_BPM } from '@/lib/readings';
-import { DAY_MS, dayFromNumber } from '@/lib/days';
+import { DAY_MS, dayFromNumber, MINUTE_MS } from '@/lib/days';
 import { insertRows, LIST, list } from './rows';
 
 const COLUMNS = ['localMs', 'idHash', 'bpm', 'offsetMinutes', 'originId', 'imported'];
@@ -40,4 +40,15 @@ export function listHeartRateDays(sql, from, to) {
 		from,
 		to,
 	]);
+}
+
+/** The id hashes of the health store's samples taken in [fromMs, toMs). */
+export async function listSyncedHeartRateHashes(sql, { fromMs, toMs }) {
+	const rows = await sql.all(
+		`SELECT DISTINCT idHash FROM heart_rate_samples
+		WHERE localMs BETWEEN ? AND ? AND NOT imported
+			AND localMs - offsetMinutes * ${MINUTE_MS} BETWEEN ? AND ?`,
+		[fromMs - DAY_MS, toMs + DAY_MS, fromMs, toMs - 1]
+	);
+	return rows.map(({ idHash }) => idHash);
 }

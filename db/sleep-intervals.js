@@ -25,3 +25,12 @@ export function listSleepIntervals(
 		[fromMs, toMs]
 	);
 }
+
+/** The ids of the health store's intervals that start in [fromMs, toMs). */
+export async function listSyncedSleepIds(sql, { fromMs, toMs }) {
+	const rows = await sql.all(
+		'SELECT DISTINCT externalId FROM sleep_intervals WHERE startMs >= ? AND startMs < ? AND NOT imported',
+		[fromMs, toMs]
+	);
+	return rows.map(({ externalId }) => externalId);
+}

@@ -1,13 +1,16 @@
+import { shiftDay, wallClock } from '@/lib/days';
 import { READING_COLUMNS } from './measurements';
 import { decoder, insertRows, LIST, list, overwrite } from './rows';
 
-const KEPT_ON_UPDATE = ['id', 'externalId', 'tags', 'note', 'createdAt'];
+const KEPT_ON_UPDATE = ['id', 'externalId', 'tags', 'note', 'situation', 'createdAt'];
 const EDIT_FIELDS = ['slot', 'deleted', 'tags', 'note'];
+const VALUE_COLUMNS = { hrv_rmssd: 'rmssdMs', hrv_sdnn: 'sdnnMs', resting_hr: 'heartRateBpm' };
 const decodeEdit = decoder({ json: ['tags'], flags: ['deleted'] });
 
 export function findSyncedReadings(sql, externalIds) {
 	return sql.all(
-		`SELECT externalId, date, offsetMinutes FROM measurements WHERE externalId IN ${LIST}`,
+		`SELECT externalId, date, offsetMinutes, startedAt, endedAt, rmssdMs, sdnnMs, heartRateBpm, origin
+		FROM measurements WHERE externalId IN ${LIST}`,
 		[list(externalIds)]
 	);
 }
@@ -48,4 +51,16 @@ export async function findSyncedEdits(sql, externalIds, slots) {
 		[list(externalIds), list(slots)]
 	);
 	return rows.map(decodeEdit);
+}
+
+/** The ids of the health store's readings of `type` that start in [fromMs, toMs). */
+export async function listSyncedReadingIds(sql, { type, fromMs, toMs }) {
+	const dayNear = (atMs, days) => shiftDay(wallClock(atMs, 0).date, days);
+	const rows = await sql.all(
+		`SELECT externalId FROM measurements
+		WHERE kind = ? AND source = 'wearable' AND date BETWEEN ? AND ?
+			AND startedAt >= ? AND startedAt < ? AND ${VALUE_COLUMNS[type]} IS NOT NULL AND NOT imported`,
+		[type === 'resting_hr' ? type : 'hrv_hr', dayNear(fromMs, -2), dayNear(toMs, 2), fromMs, toMs]
+	);
+	return rows.map(({ externalId }) => externalId);
 }

@@ -15,8 +15,26 @@ import { DAY_MS, MINUTE_MS, wallClock } from '@/lib/days';
 import { hash53 } from '@/lib/hash';
 import { slotOf } from '@/lib/readings';
 import { nightsNear } from '@/lib/sleep';
+import { findRemovals } from './removals';
+
+const SYNCED_FIELDS = [
+	'startedAt',
+	'endedAt',
+	'offsetMinutes',
+	'rmssdMs',
+	'sdnnMs',
+	'heartRateBpm',
+	'origin',
+];
 
 const idsOf = (samples) => samples.map(({ externalId }) => externalId);
+
+/** Any app can write to a store. A sample that says nothing must not stop the sync at its page. */
+const isUsable = ({ type, start, end, value }) =>
+	end >= start && (type === 'sleep_asleep' || value !== null);
+
+const isUnchanged = (reading, stored) =>
+	stored !== undefined && SYNCED_FIELDS.every((field) => reading[field] === stored[field]);
 
 /** The sample's own zone, else the one that it was first stored in, else the device's. */
 function offsetOf(app, sample, stored) {
@@ -67,12 +85,13 @@ async function storeReadings(sql, app, samples, { deletedIds, imported, count })
 
 	const kept = readings.flatMap((reading, index) => {
 		const edit = editsByKey.get(reading.externalId) ?? editsByKey.get(slotOf(reading));
-		if (edit?.deleted) return [];
+		if (edit?.deleted || isUnchanged(reading, stored.get(reading.externalId))) return [];
 		if (!stored.has(reading.externalId)) count(samples[index].type, 1);
 		return [{ ...reading, tags: edit?.tags ?? [], note: edit?.note ?? '' }];
 	});
 	await upsertSyncedReadings(sql, kept);
-	return [...removed, ...found, ...kept].map(({ date }) => date);
+	const replaced = kept.flatMap(({ externalId }) => stored.get(externalId) ?? []);
+	return [...removed, ...replaced, ...kept].map(({ date }) => date);
 }
 
 async function storeSleep(sql, app, samples, { deletedIds, originIds, imported, count }) {
@@ -91,12 +110,9 @@ async function storeSleep(sql, app, samples, { deletedIds, originIds, imported, 
 	return [...removed, ...intervals].flatMap(nightsNear);
 }
 
-async function storeHeartRate(sql, app, samples, { deletedIds, originIds, imported, count }) {
+async function storeHeartRate(sql, app, samples, { deletedHashes, originIds, imported, count }) {
 	const idHashes = idsOf(samples).map(hash53);
-	const removed = await takeHeartRateSamples(
-		sql,
-		new Set([...deletedIds.map(hash53), ...idHashes])
-	);
+	const removed = await takeHeartRateSamples(sql, new Set([...deletedHashes, ...idHashes]));
 	const stored = new Map(removed.map((row) => [row.idHash, row]));
 	const rows = samples.map((sample, index) => {
 		const offsetMinutes = offsetOf(app, sample, stored.get(idHashes[index]));
@@ -122,17 +138,22 @@ async function storeHeartRate(sql, app, samples, { deletedIds, originIds, import
  * harm. The caller passes `changedDates` to refreshDays before it commits.
  * @returns {Promise<{ changedDates: string[], added: object }>} `added` counts new samples by type
  */
-export async function storePage(sql, app, { samples, deletedIds }, { imported = false } = {}) {
+export async function storePage(sql, app, page, { imported = false } = {}) {
+	const samples = page.samples.filter(isUsable);
+	const { deletedIds, deletedHashes } = await findRemovals(sql, page);
 	const added = {};
 	const options = {
 		deletedIds,
+		deletedHashes,
 		imported,
 		originIds: await registerOrigins(sql, samples),
 		count: (type, more) => (added[type] = (added[type] ?? 0) + more),
 	};
 	const store = (storeSome, ...types) => {
 		const some = samples.filter(({ type }) => types.includes(type));
-		return some.length + deletedIds.length > 0 ? storeSome(sql, app, some, options) : [];
+		return some.length + deletedIds.length + deletedHashes.length > 0
+			? storeSome(sql, app, some, options)
+			: [];
 	};
 
 	const readingDates = await store(storeReadings, 'hrv_rmssd', 'hrv_sdnn', 'resting_hr');

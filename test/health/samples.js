@@ -22,3 +22,7 @@ export const asleep = (externalId, start, end, more) =>
 	point('sleep_asleep')(externalId, start, null, { end, ...more });
 
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** A 06:00 value for each of the seven days before today, around `valueMs`. */
+export const pastWeek = (make, valueMs, more) =>
+	times(7, (i) => make(`${valueMs}-${i}`, at(i + 1, 6), valueMs + (i % 3) - 1, more));
