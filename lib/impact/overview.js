@@ -8,11 +8,6 @@ const byEvidenceThenSize = (a, b) =>
 	GRADES.indexOf(a.evidence) - GRADES.indexOf(b.evidence) ||
 	Math.abs(b.effect ?? 0) - Math.abs(a.effect ?? 0);
 
-const describeStudy = ({ mornings, logsEventsOnly }) => ({
-	morningCount: mornings.length,
-	logsEventsOnly,
-});
-
 /** A study's rows, each with its progress, in the order of its factors. */
 export function rowsWithProgress(study) {
 	const progress = trackProgress(study);
@@ -22,11 +17,14 @@ export function rowsWithProgress(study) {
 /** The table: the best supported and largest effects first. */
 export function impactOverview(days) {
 	const study = prepareStudy(days);
-	return { ...describeStudy(study), rows: rowsWithProgress(study).sort(byEvidenceThenSize) };
+	return {
+		logsEventsOnly: study.logsEventsOnly,
+		rows: rowsWithProgress(study).sort(byEvidenceThenSize),
+	};
 }
 
 /** The table without results. Nothing is estimated, so not even the order gives one away. */
 export function progressOverview(days) {
 	const study = prepareStudy(days);
-	return { ...describeStudy(study), rows: trackProgress(study) };
+	return { logsEventsOnly: study.logsEventsOnly, rows: trackProgress(study) };
 }

@@ -23,3 +23,7 @@ export function trackProgress({ factors, allMornings }) {
 		nextStep: nextStepFor(factor, allMornings),
 	}));
 }
+
+/** How much of the minimum a row has on its thinner side, from 0 to 1. */
+export const shareCollected = ({ daysWith, daysWithout }) =>
+	Math.min(daysWith, daysWithout, MIN_DAYS) / MIN_DAYS;

@@ -4,7 +4,9 @@ import { createWhitener, decayBetween, NOISE_MIXES, TYPICAL_MIX } from './noise'
 
 const LEVEL_PRIOR_SD = 10;
 // A term that showed nothing in the rough fit is still allowed about this much.
-const QUIET_PRIOR_SD = 0.03;
+const QUIET_PRIOR_SD = 0.02;
+// Part of every rough estimate is noise, so a term earns only this share of it.
+const EARNED_SHARE = 0.7;
 // One imagined morning of this much noise keeps intervals open when the data has none.
 const PRIOR_MISFIT = 0.1 ** 2;
 const CLIP_AT_SDS = 1.25;
@@ -112,9 +114,9 @@ export function regress(dayNumbers, values, terms) {
 	const screenWeights = weightsOf(screened);
 
 	// Adjusting in full for habits that do nothing only adds noise, so the final fits give each
-	// term as much room as it used in the rough one. Each is then read off under its own full prior.
+	// term room by what it used in the rough one. Each is then read off under its own full prior.
 	const earnedSds = [
-		...terms.map((_, i) => Math.hypot(QUIET_PRIOR_SD, rough.estimates[i])),
+		...terms.map((_, i) => Math.hypot(QUIET_PRIOR_SD, EARNED_SHARE * rough.estimates[i])),
 		LEVEL_PRIOR_SD,
 	];
 	const fits = screened

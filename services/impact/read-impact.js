@@ -27,8 +27,7 @@ export async function readImpactTable(app, { rangeDays }) {
 /** One tag's screen. When `isLocked` only its progress; `row` is null when the range lacks it. */
 export async function readImpactDetail(app, { tag, rangeDays }) {
 	const { days, ...scope } = await readDays(app, rangeDays);
-	const detail = scope.isLocked
-		? { row: progressOverview(days).rows.find((row) => row.tag === tag) }
-		: impactDetail(days, tag);
-	return { ...scope, ...detail, row: detail?.row ?? null };
+	if (!scope.isLocked) return { ...scope, ...(impactDetail(days, tag) ?? { row: null }) };
+	const { rows, logsEventsOnly } = progressOverview(days);
+	return { ...scope, logsEventsOnly, row: rows.find((row) => row.tag === tag) ?? null };
 }
