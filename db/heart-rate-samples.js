@@ -2,12 +2,17 @@
 // day is a range of the primary key; `idHash` stands in for the store's long id.
 import { MAX_BPM, MIN_BPM } from '@/lib/readings';
 import { DAY_MS, dayFromNumber, MINUTE_MS } from '@/lib/days';
-import { insertRows, LIST, list } from './rows';
+import { LIST, list } from './rows';
 
 const COLUMNS = ['localMs', 'idHash', 'bpm', 'offsetMinutes', 'originId', 'imported'];
 
-export function insertHeartRateSamples(sql, samples) {
-	return insertRows(sql, 'heart_rate_samples', COLUMNS, samples, 'ON CONFLICT DO NOTHING');
+/** Every column is a number, and SQLite reads numbers faster as literals than out of JSON. */
+export async function insertHeartRateSamples(sql, samples) {
+	if (samples.length === 0) return;
+	const rows = samples.map((sample) => `(${COLUMNS.map((column) => Number(sample[column]))})`);
+	await sql.exec(
+		`INSERT INTO heart_rate_samples (${COLUMNS}) VALUES ${rows} ON CONFLICT DO NOTHING`
+	);
 }
 
 /** Deletes the samples under `idHashes` and returns where they were. */

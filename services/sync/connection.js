@@ -1,6 +1,14 @@
 // `connected` is the user's wish to sync, and outlives a refusal: access allowed later in the
 // phone's settings is picked up without asking again. `permission` is what the store last showed.
 import { readSyncState, updateSyncState } from '@/db/sync-state';
+import { AppError } from '@/lib/errors';
+
+/** The sync state; refuses when the user has not connected, or has since disconnected. */
+export async function connectedState(sql) {
+	const state = await readSyncState(sql);
+	if (!state.connected) throw new AppError('not_connected', 'Health data is not connected.');
+	return state;
+}
 
 /** Asks for access and records the answer. Resolves true when a first sync should follow. */
 export async function connectHealth(app) {

@@ -1,60 +1,36 @@
-import { readSyncState, updateSyncState } from '@/db/sync-state';
+import { updateSyncState } from '@/db/sync-state';
 import { AppError } from '@/lib/errors';
 import { healthPageSchema } from '@/schemas/health';
-import { refreshDays } from '@/services/days/refresh-days';
 import { requireAllowance, spendAllowance } from '@/services/tier';
-import { checkAccess, recordDenial } from './connection';
-import { storePage } from './store-page';
+import { checkAccess, connectedState, recordDenial } from './connection';
+import { createPageWriter } from './page-writer';
 
 const ALLOWANCE_OF = { manual: 'manual_sync', auto: 'auto_sync', connect: null };
 
-async function connectedState(sql) {
-	const state = await readSyncState(sql);
-	if (!state.connected) throw new AppError('not_connected', 'Health data is not connected.');
-	return state;
-}
-
 async function readPage(app, anchor) {
-	const answer = await app.health.readSince(anchor).catch(async (error) => {
-		if (error.code === 'denied') await recordDenial(app);
-		throw error;
-	});
-	const { data, error } = healthPageSchema.safeParse(answer);
+	const { data, error } = healthPageSchema.safeParse(await app.health.readSince(anchor));
 	if (!error) return data;
 	const message = `${app.health.name} sent data that could not be read. Nothing was lost.`;
 	throw new AppError('failed', message, { cause: error });
 }
 
-/** A page, its days' scores and the place to resume from are one transaction. */
-async function commitPage(sql, app, page) {
-	await connectedState(sql);
-	const stored = await storePage(sql, app, page);
-	await refreshDays(sql, stored.changedDates);
-	const showsAccess = !app.health.hidesDenial || page.samples.length > 0;
-	await updateSyncState(sql, {
-		resumeAnchor: page.nextAnchor,
-		...(showsAccess && { permission: 'granted' }),
-	});
-	return stored;
-}
-
 async function syncPages(app, startAnchor, onProgress) {
-	const added = {};
+	const writer = createPageWriter(app);
 	let sampleCount = 0;
 	let page = { nextAnchor: startAnchor, hasMore: true };
-	while (page.hasMore) {
-		onProgress?.({ sampleCount });
-		page = await readPage(app, page.nextAnchor);
-		const stored = await app.db.write((sql) => commitPage(sql, app, page), { quiet: true });
-		// Scores show as they come; bulk heart rate waits for the end.
-		if (stored.changedDates.length > 0) app.db.notify();
-		for (const [type, count] of Object.entries(stored.added)) {
-			added[type] = (added[type] ?? 0) + count;
-		}
-		sampleCount += page.samples.length;
-	}
 	onProgress?.({ sampleCount });
-	return { anchor: page.nextAnchor, added };
+	try {
+		while (page.hasMore) {
+			page = await readPage(app, page.nextAnchor);
+			await writer.add(page);
+			sampleCount += page.samples.length;
+			onProgress?.({ sampleCount });
+		}
+	} finally {
+		// What was read before a failure is kept.
+		await writer.flush();
+	}
+	return { anchor: page.nextAnchor, added: writer.added };
 }
 
 /**
@@ -88,6 +64,7 @@ export function runSync(app, { trigger, onProgress }) {
 			});
 			return { added };
 		} catch (error) {
+			if (error.code === 'denied') await recordDenial(app);
 			// The pages before the failure are kept, and the screens have not heard of them all.
 			app.db.notify();
 			throw error;

@@ -1,6 +1,6 @@
 import { editReading } from '@/services/readings/stored-reading';
 import { readAllowances } from '@/services/tier';
-import { at, pastWeek, pulse, resting, rmssd, sdnn } from '@/test/health/samples';
+import { at, pastWeek, pulse, resting, rmssd, sdnn, times } from '@/test/health/samples';
 import { healthConnectStore, healthKitStore, localStore, STORES } from '@/test/health/stores';
 import { openPhone, syncedPhone } from '@/test/health/sync-app';
 import { connectHealth, disconnectHealth, readConnection } from '../connection';
@@ -92,6 +92,25 @@ it('calls HealthKit not connected until data arrives, and charges nothing meanwh
 	await syncOnOpen(app);
 	expect((await readConnection(app)).isConnected).toBe(true);
 	expect((await readAllowances(app)).auto_sync).toBe(1);
+});
+
+it('keeps the heart rate that it had read when a later page fails', async () => {
+	const backlog = times(9, (i) => pulse(`p${i}`, at(1, i), 60));
+	const phone = await openPhone(localStore, { samples: backlog, pageSize: 1 });
+	phone.store.failOnce(7);
+	await expect(phone.sync()).rejects.toMatchObject({ code: 'failed' });
+	expect(await phone.heartRateDays()).toMatchObject([{ count: 7 }]);
+	expect(await phone.sync()).toEqual({ added: { hr: 2 } });
+});
+
+it('applies heart-rate pages that share a transaction in their order', async () => {
+	const backlog = times(5, (i) => pulse(`p${i}`, at(1, i), 60));
+	const phone = await openPhone(localStore, { samples: backlog, pageSize: 1 });
+	await phone.sync('manual', ({ sampleCount }) => {
+		if (sampleCount === 4) phone.store.add([pulse('p5', at(1, 5), 60)]);
+		if (sampleCount === 5) phone.store.add([pulse('p4', at(1, 9), 90)]);
+	});
+	expect(await phone.heartRateDays()).toMatchObject([{ count: 6, maxBpm: 90 }]);
 });
 
 describe('storing a page', () => {
