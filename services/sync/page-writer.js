@@ -3,11 +3,9 @@ import { refreshDays } from '@/services/days/refresh-days';
 import { connectedState } from './connection';
 import { storePage } from './store-page';
 
+const SMALLEST_BATCH_SAMPLES = 1000;
 const LARGEST_BATCH_SAMPLES = 40_000;
 const LARGEST_MERGED_SAMPLES = 8000;
-
-const isHeartRate = ({ samples }) =>
-	samples.length > 0 && samples.every(({ type }) => type === 'hr');
 
 /** Joins neighbouring pages, which saves statements, unless the later one undoes part of the other. */
 function mergePages(pages) {
@@ -30,15 +28,16 @@ function mergePages(pages) {
 }
 
 /**
- * Stores a sync's pages, each in one transaction with its days' scores and the place to resume
- * from. Heart-rate pages share transactions that double in size: the first shows at once, and a
- * backlog does not rewrite the index of ids on every page.
+ * Stores a sync's pages in transactions, each with its days' scores and the place to resume from.
+ * They double in size: the first shows at once, and a backlog does not rewrite the indexes on every
+ * page. Whatever counts toward the score is stored before heart rate begins.
  */
 export function createPageWriter(app) {
 	const added = {};
 	let waiting = [];
 	let waitingCount = 0;
-	let heartRateCount = 0;
+	let storedCount = 0;
+	let isInHeartRate = false;
 
 	async function commit(sql, pages) {
 		await connectedState(sql);
@@ -57,7 +56,7 @@ export function createPageWriter(app) {
 	async function flush() {
 		const pages = waiting;
 		if (pages.length === 0) return;
-		if (pages.some(isHeartRate)) heartRateCount += waitingCount;
+		storedCount += waitingCount;
 		waiting = [];
 		waitingCount = 0;
 		const { changedDates, counts } = await app.db.write((sql) => commit(sql, pages), {
@@ -69,10 +68,15 @@ export function createPageWriter(app) {
 	}
 
 	async function add(page) {
+		if (!isInHeartRate && page.samples[0]?.type === 'hr') {
+			await flush();
+			isInHeartRate = true;
+			storedCount = 0;
+		}
 		waiting.push(page);
 		waitingCount += page.samples.length;
-		const isFull = waitingCount >= Math.min(heartRateCount, LARGEST_BATCH_SAMPLES);
-		if (isFull || !page.hasMore || !isHeartRate(page)) await flush();
+		const limit = Math.min(Math.max(storedCount, SMALLEST_BATCH_SAMPLES), LARGEST_BATCH_SAMPLES);
+		if (waitingCount >= limit) await flush();
 	}
 
 	return { add, flush, added };
