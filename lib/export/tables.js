@@ -1,5 +1,6 @@
 import { TAGS } from '@/constants/tags';
 import { MINUTE_MS } from '@/lib/days';
+import { needsCheck } from '@/lib/readings';
 
 import { toCsv } from './csv';
 
@@ -21,6 +22,7 @@ const READING_COLUMNS = {
 	...fields('date'),
 	taken_at: localTimestamp,
 	...fields('source', 'kind', 'rmssdMs', 'sdnnMs', 'heartRateBpm', 'qualityScore', 'situation'),
+	check_reading: needsCheck,
 	tags: ({ tags }) => tags.join('; '),
 	...fields('note'),
 	rr_intervals_ms: ({ rrIntervalsMs }) => rrIntervalsMs?.join(' '),

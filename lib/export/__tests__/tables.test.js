@@ -41,11 +41,17 @@ test('a reading reads back with every value, and without the name of its device'
 			heart_rate_bpm: '61.5',
 			quality_score: '0.97',
 			situation: '',
+			check_reading: 'false',
 			tags: 'caffeine; late_meal',
 			note: '',
 			rr_intervals_ms: '980.5 1002',
 		},
 	]);
+});
+
+test('an out-of-range reading is kept and marked', () => {
+	const [row] = readBack(readingsCsv([{ ...READING, rmssdMs: 301 }]));
+	expect(row).toMatchObject({ rmssd_ms: '301', check_reading: 'true' });
 });
 
 test('the timestamp names the same instant in every zone', () => {
