@@ -27,7 +27,7 @@ const app = {
 			'<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 		...alias,
 	},
-	setupFiles: ['<rootDir>/test/setup-properties.js'],
+	setupFiles: ['<rootDir>/test/setup-properties.js', '<rootDir>/test/setup-screens.js'],
 	transformIgnorePatterns: [
 		expoPreset.transformIgnorePatterns[0].replace(
 			'(?!(',

@@ -6,3 +6,9 @@ export class AppError extends Error {
 		this.code = code;
 	}
 }
+
+/** What to tell the user about `error`, naming its cause. */
+export function describeError(error) {
+	if (error instanceof AppError) return error.message;
+	return `Something went wrong: ${error?.message ?? error}`;
+}

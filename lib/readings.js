@@ -1,3 +1,5 @@
+import { HOUR_MS } from './days';
+
 export const MIN_BPM = 20;
 export const MAX_BPM = 250;
 const MAX_HRV_MS = 300;
@@ -35,3 +37,9 @@ export function slotOf(reading) {
 			: `${headlineHrv(reading).measure} ${reading.takenAt}`;
 	return `${when} ${reading.origin}`;
 }
+
+/** "Camera", or the name of the app or watch that wrote the reading. */
+export const sourceNameOf = ({ source, originName }) => originName || SOURCE_LABELS[source];
+
+/** True for a store's estimate for a whole day, which has no time of day to show. */
+export const coversDay = ({ startedAt, endedAt }) => endedAt - startedAt >= 6 * HOUR_MS;

@@ -1,0 +1,25 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { useApp } from './useApp';
+
+/**
+ * `openPaywall({ reason, onUnlocked })`. `reason` is a sentence for the top of the paywall, and
+ * `onUnlocked` runs when the user comes back to this screen with premium.
+ */
+export function usePaywall() {
+	const { settings } = useApp();
+	const waiting = useRef(null);
+
+	useFocusEffect(
+		useCallback(() => {
+			const onUnlocked = waiting.current;
+			waiting.current = null;
+			if (settings.get().isPremium) onUnlocked?.();
+		}, [settings])
+	);
+
+	return useCallback(({ reason, onUnlocked } = {}) => {
+		waiting.current = onUnlocked;
+		router.navigate({ pathname: '/paywall', params: reason ? { reason } : {} });
+	}, []);
+}

@@ -1,0 +1,16 @@
+const { fonts, palette } = require('./constants/palette');
+
+module.exports = {
+	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
+	presets: [require('nativewind/preset')],
+	darkMode: 'class',
+	// `font-medium` and `font-semibold` pick a family instead: see constants/palette.js.
+	corePlugins: { fontWeight: false },
+	theme: {
+		fontFamily: fonts,
+		extend: {
+			colors: palette,
+			borderRadius: { button: '6px', widget: '8px', card: '10px' },
+		},
+	},
+};
