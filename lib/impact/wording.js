@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/format';
 import { MIN_DAYS } from './evidence';
 import { factorLabel, SHORT_SLEEP, SHORT_SLEEP_HOURS } from './factors';
 
@@ -19,7 +20,10 @@ export const signedPercent = (change) => `${signed(change * 100)}%`;
 export const joinWords = (words) =>
 	words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words[0];
 
-export const countMornings = (count) => `${count} ${count === 1 ? 'morning' : 'mornings'}`;
+export const describeSides = ({ daysWith, daysWithout }) =>
+	`${formatCount(daysWith, 'day')} with, ${daysWithout} without`;
+
+export const describeRange = ({ low, high }, format) => `likely ${format(low)} to ${format(high)}`;
 
 /** What a series key stands for, as in "camera RMSSD". */
 export const seriesName = (seriesKey) =>
@@ -28,7 +32,7 @@ export const seriesName = (seriesKey) =>
 		(_, source, measure) => `${source} ${measure.toUpperCase()}`
 	);
 
-export const EVIDENCE_LABELS = {
+const EVIDENCE_LABELS = {
 	consistent: 'Consistent pattern',
 	early: 'Early sign',
 	unclear: 'No clear link',
@@ -53,6 +57,9 @@ export function explainEvidence(row) {
 	if (row.evidence === 'consistent')
 		return `${label} is ${link}, and this is unlikely to be chance.`;
 	if (row.evidence === 'early') return `${label} is ${link} so far, but this may still be chance.`;
+	if (Math.abs(row.meanChange) >= SMALL_CHANGE && row.effect / row.meanChange < 0.5) {
+		return 'Most of this difference goes away once your other habits and normal ups and downs are allowed for.';
+	}
 	if (row.low > -SMALL_CHANGE && row.high < SMALL_CHANGE) {
 		return `Any link with your HRV is probably smaller than ${percentOf(SMALL_CHANGE)}.`;
 	}
@@ -62,7 +69,7 @@ export function explainEvidence(row) {
 /** What to do next for a factor that cannot be judged yet. */
 export function describeNextStep({ tag, nextStep, daysWith, daysWithout }) {
 	const missing = MIN_DAYS - (nextStep === 'log_with' ? daysWith : daysWithout);
-	const more = (unit) => `${missing} more ${unit}${missing === 1 ? '' : 's'}`;
+	const more = (unit) => formatCount(missing, `more ${unit}`);
 	if (nextStep === 'measure') return 'Take an HRV reading on the mornings after the days you log.';
 	if (tag === SHORT_SLEEP) {
 		const length =

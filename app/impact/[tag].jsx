@@ -1,0 +1,13 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import TagImpact from '@/components/impact/TagImpact';
+import { factorLabel } from '@/lib/impact/factors';
+
+export default function TagImpactScreen() {
+	const { tag } = useLocalSearchParams();
+	return (
+		<>
+			<Stack.Screen options={{ title: factorLabel(tag) }} />
+			<TagImpact tag={tag} />
+		</>
+	);
+}
