@@ -1,0 +1,14 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Banner from '@/components/ui/banner';
+import { useUsualComparison } from '@/hooks/useTakenReading';
+import { describeError } from '@/lib/errors';
+
+/** "6 above your usual resting reading". Nothing for a reading with no situation. */
+export default function UsualComparison({ reading }) {
+	const { data, error, refetch } = useUsualComparison(reading);
+	if (error) {
+		const action = { label: 'Try again', onPress: () => refetch() };
+		return <Banner tone="error" message={describeError(error)} action={action} />;
+	}
+	return data ? <Banner icon={Gauge} title={data} /> : null;
+}
