@@ -4,7 +4,9 @@ import { writeFile } from 'node:fs/promises';
 const WIDTH = 80;
 const HEIGHT = 60;
 const FRAMES_PER_SECOND = 30;
-const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+const DITHER_LEVELS = 5;
+/** Irrational steps fill a range evenly, and different ones keep the three planes unrelated. */
+const STRIDES = { y: Math.sqrt(2), u: Math.sqrt(3), v: Math.sqrt(5) };
 
 /** The recording's colours on the video's even clock, interpolated between its own timestamps. */
 function* evenColours({ timeMs, red, green, blue }) {
@@ -23,9 +25,14 @@ const toYuv = ([red, green, blue]) => [
 	128 + (112 * red - 93.786 * green - 18.214 * blue) / 255,
 ];
 
-/** Whole levels whose mean is the fractional `level`: a pulse is only a few levels high. */
-const dither = (level, size) =>
-	new Uint8Array(size).map((_, pixel) => level + ((pixel * GOLDEN_RATIO) % 1));
+/**
+ * Whole levels whose mean is the fractional `level`, since a pulse is only a level or two high.
+ * They spread over several levels so that the browser's rounding back to RGB averages out too.
+ */
+function dither(level, size, stride) {
+	const lowest = level + 0.5 - DITHER_LEVELS / 2;
+	return new Uint8Array(size).map((_, pixel) => lowest + DITHER_LEVELS * ((pixel * stride) % 1));
+}
 
 /** Writes `frames` (`{ timeMs, red, green, blue }` arrays) to `file` as YUV4MPEG2. */
 export async function writeVideo(file, frames) {
@@ -33,8 +40,8 @@ export async function writeVideo(file, frames) {
 	const parts = [Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip C420\n`)];
 	for (const colour of evenColours(frames)) {
 		const [y, u, v] = toYuv(colour);
-		parts.push(Buffer.from('FRAME\n'), dither(y, pixels));
-		parts.push(dither(u, pixels / 4), dither(v, pixels / 4));
+		parts.push(Buffer.from('FRAME\n'), dither(y, pixels, STRIDES.y));
+		parts.push(dither(u, pixels / 4, STRIDES.u), dither(v, pixels / 4, STRIDES.v));
 	}
 	await writeFile(file, Buffer.concat(parts));
 }
