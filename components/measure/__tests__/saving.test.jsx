@@ -36,6 +36,24 @@ it('acceptance check 2: after three HRV readings the paywall opens and no camera
 	expect(app.camera.sessions.opened).toBe(3);
 });
 
+it('acceptance check 4: a reading saved with caffeine shows in History and on the Dashboard', async () => {
+	const app = await takeReading(HRV);
+	await press('Caffeine');
+	await press('Save reading');
+	const [{ rmssdMs, tags }] = await savedReadings(app);
+	expect(tags).toEqual(['caffeine']);
+	expect(Math.abs(rmssdMs - 20)).toBeLessThan(5);
+	const values = [new RegExp(`${Math.round(rmssdMs)} ms`), /62 bpm/];
+
+	act(() => router.back());
+	await pass(20);
+	for (const text of values) expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+	act(() => router.navigate('/history'));
+	await pass(20);
+	for (const text of [...values, /Caffeine/])
+		expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+});
+
 it('goes on into the reading that was asked for after a purchase', async () => {
 	const app = await spendHrvReadings();
 	await press(HRV);
