@@ -14,7 +14,7 @@ import Steps from './Steps';
 
 export default function ConnectionCard({ status }) {
 	const { label, color, text, steps, actions } = describeConnection(status);
-	const progress = useSyncProgress((state) => state.progress);
+	const { progress, error } = useSyncProgress();
 	const connect = useConnectHealth();
 	const sync = useSyncNow();
 	const openSettings = useOpenHealthSettings();
@@ -41,6 +41,7 @@ export default function ConnectionCard({ status }) {
 			link={offersDemo ? { label: 'Try the demo with made-up data', onPress: demo.enter } : null}
 		>
 			{text ? <Text variant="secondary">{text}</Text> : null}
+			{error && status.state === 'connected' ? <Text variant="error">{error}</Text> : null}
 			{steps ? <Steps steps={steps} /> : null}
 			{actions.map((action, index) => (
 				<Button key={action} variant={index === 0 ? 'primary' : 'secondary'} {...buttons[action]} />
