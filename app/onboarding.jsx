@@ -1,1 +1,3 @@
-export { default } from '@/components/onboarding/Onboarding';
+export default function I() {
+	return null;
+}

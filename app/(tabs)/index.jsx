@@ -1,1 +1,5 @@
-export { default } from '@/components/dashboard/Dashboard';
+import { router } from 'expo-router';
+import Button from '@/components/ui/button';
+export default function I() {
+	return <Button label="Measure" onPress={() => router.push('/measure')} />;
+}
