@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import AppProvider from '@/components/shell/AppProvider';
 import FailureScreen from '@/components/shell/FailureScreen';
+import RootListeners from '@/components/shell/RootListeners';
 import RootStack from '@/components/shell/RootStack';
 import ToastHost from '@/components/shell/ToastHost';
 
@@ -28,6 +29,7 @@ export default function RootLayout() {
 			<View className="w-full flex-1 self-center bg-background web:max-w-[560px]">
 				<AppProvider>
 					<RootStack />
+					<RootListeners />
 					<PortalHost />
 					<ToastHost />
 				</AppProvider>

@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { RefreshControl } from 'react-native';
+import InsightsWidget from '@/components/insights/InsightsWidget';
 import Button from '@/components/ui/button';
 import Message from '@/components/ui/message';
 import QueryView from '@/components/ui/query-view';
@@ -48,6 +49,7 @@ export default function Dashboard() {
 							<TodayWidget {...today} />
 							<Notices />
 							<WeekWidget week={week} />
+							<InsightsWidget />
 						</>
 					)
 				}

@@ -6,6 +6,8 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, palette } from '@/constants/palette';
+import { useExportCleanup } from '@/hooks/useExport';
+import { useReminderLifecycle } from '@/hooks/useReminderLifecycle';
 import { useAutoSync } from '@/hooks/useSync';
 import ScreenHeader from './ScreenHeader';
 
@@ -22,6 +24,8 @@ const TABS = [
 export default function TabShell() {
 	const { bottom } = useSafeAreaInsets();
 	useAutoSync();
+	useReminderLifecycle();
+	useExportCleanup();
 
 	return (
 		<Tabs

@@ -26,7 +26,12 @@ function storeFirstSettings({ settings, premium }) {
 	if (!location.protocol.startsWith('http') || localStorage.getItem('settings')) return;
 	localStorage.setItem('settings', JSON.stringify({ ...settings, isPremium: premium }));
 	if (premium)
-		localStorage.setItem('sandbox-store-purchases', JSON.stringify({ owned: ['lifetime'] }));
+		localStorage.setItem(
+			'sandbox-store-purchases',
+			JSON.stringify([
+				{ productId: 'premium_yearly', token: 'test', state: 'purchased', needsFinish: false },
+			])
+		);
 }
 
 /**
