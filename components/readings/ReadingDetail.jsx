@@ -1,0 +1,89 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import LogTagsOffer from '@/components/measure/LogTagsOffer';
+import ReadingFigures from '@/components/measure/ReadingFigures';
+import UsualComparison from '@/components/measure/UsualComparison';
+import Button from '@/components/ui/button';
+import ConfirmDialog from '@/components/ui/confirm-dialog';
+import ListRow from '@/components/ui/list-row';
+import QueryView from '@/components/ui/query-view';
+import Screen from '@/components/ui/screen';
+import Widget from '@/components/ui/widget';
+import { SITUATION_LABELS, tagLabel } from '@/constants/tags';
+import { useFormat } from '@/hooks/useFormat';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useDeleteReading, useReading } from '@/hooks/useReading';
+import { sourceNameOf } from '@/lib/readings';
+import MissingReading from './MissingReading';
+import SyncedFigure from './SyncedFigure';
+
+const DELETE_NOTES = {
+	camera: 'Scores that used it are worked out again. This cannot be undone.',
+	wearable:
+		'Scores that used it are worked out again, and it will not be synced again. Your health store keeps its copy.',
+};
+
+function Details({ reading }) {
+	const format = useFormat();
+	const remove = useDeleteReading(useGoBack());
+	const [isAsking, setAsking] = useState(false);
+	const { id, source, situation, tags, note } = reading;
+
+	return (
+		<>
+			<Widget>
+				{source === 'camera' ? (
+					<ReadingFigures reading={reading} />
+				) : (
+					<SyncedFigure reading={reading} />
+				)}
+			</Widget>
+			<UsualComparison reading={reading} />
+			<LogTagsOffer reading={reading} />
+			<Widget
+				flush
+				link={{ label: 'Edit tags and note', onPress: () => router.push(`/edit-reading?id=${id}`) }}
+			>
+				<ListRow
+					title="Taken"
+					value={`${format.day(reading.date)}, ${format.readingTime(reading)}`}
+				/>
+				<ListRow title="Source" value={sourceNameOf(reading)} />
+				{situation && <ListRow title="Situation" value={SITUATION_LABELS[situation]} />}
+				<ListRow title="Tags" value={tags.map(tagLabel).join(', ') || 'None'} />
+				{note ? <ListRow title="Note" detail={note} /> : null}
+			</Widget>
+			<Button
+				label="Delete reading"
+				icon={Trash}
+				variant="danger"
+				busy={remove.isPending}
+				onPress={() => setAsking(true)}
+			/>
+			<ConfirmDialog
+				open={isAsking}
+				title="Delete this reading?"
+				message={DELETE_NOTES[source]}
+				confirmLabel="Delete"
+				onCancel={() => setAsking(false)}
+				onConfirm={() => {
+					setAsking(false);
+					remove.run(id);
+				}}
+			/>
+		</>
+	);
+}
+
+export default function ReadingDetail() {
+	const query = useReading(useLocalSearchParams().id);
+	return (
+		<Screen>
+			<Stack.Screen options={{ title: 'Measurement' }} />
+			<QueryView query={query}>
+				{(reading) => (reading ? <Details reading={reading} /> : <MissingReading />)}
+			</QueryView>
+		</Screen>
+	);
+}
