@@ -32,13 +32,11 @@ function Details({ reading }) {
 
 	return (
 		<>
-			<Widget>
-				{source === 'camera' ? (
-					<ReadingFigures reading={reading} />
-				) : (
-					<SyncedFigure reading={reading} />
-				)}
-			</Widget>
+			{source === 'camera' ? (
+				<ReadingFigures reading={reading} />
+			) : (
+				<SyncedFigure reading={reading} />
+			)}
 			<UsualComparison reading={reading} />
 			<LogTagsOffer reading={reading} />
 			<Widget
