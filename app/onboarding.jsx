@@ -1,3 +1,1 @@
-export default function I() {
-	return null;
-}
+export { default } from '@/components/onboarding/Onboarding';
