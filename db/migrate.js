@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 import { MIGRATIONS } from './migrations';
 
-/** Applies each missing migration in a transaction of its own. A failed one changes nothing. */
+/** Applies the missing migrations in one transaction, so that a failure changes nothing. */
 export async function migrate(db, migrations = MIGRATIONS) {
 	const { user_version: version } = await db.read((sql) => sql.get('PRAGMA user_version'));
 	if (version > migrations.length) {
@@ -10,13 +10,13 @@ export async function migrate(db, migrations = MIGRATIONS) {
 			'Your data was saved by a newer version of this app. Update the app to open it.'
 		);
 	}
-	for (let next = version; next < migrations.length; next += 1) {
-		try {
-			await db.write((sql) => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`));
-		} catch (cause) {
-			if (cause instanceof AppError) throw cause;
-			const message = `Your data could not be updated for this version (${cause.message}).`;
-			throw new AppError('migration_failed', message, { cause });
-		}
+	if (version === migrations.length) return;
+	const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
+	try {
+		await db.write((sql) => sql.exec(steps.join(';\n')));
+	} catch (cause) {
+		if (cause instanceof AppError) throw cause;
+		const message = `Your data could not be updated for this version (${cause.message}).`;
+		throw new AppError('migration_failed', message, { cause });
 	}
 }

@@ -29,7 +29,7 @@ export function formatTime(timeOfDayMs, clockFormat) {
  * short of a threshold never reads as having met it.
  */
 export function formatSleep(hours, sleepFormat) {
-	if (hours === null) return MISSING;
+	if (hours == null) return MISSING;
 	const minutes = Math.floor(hours * 60 + 1e-6);
 	if (sleepFormat !== 'hours_minutes') return `${Math.floor(minutes / 6) / 10} h`;
 	return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
@@ -43,8 +43,8 @@ export function formatWhole(value, unit) {
 
 /** "+5", "−3" or "0", rounded to a whole number. */
 export function formatSigned(value) {
-	const whole = Math.round(value);
-	return whole === 0 ? '0' : `${whole > 0 ? '+' : '−'}${Math.abs(whole)}`;
+	const whole = Math.round(Math.abs(value));
+	return whole === 0 ? '0' : `${value > 0 ? '+' : '−'}${whole}`;
 }
 
 /** "1 day", "1,200 days". */

@@ -1,13 +1,17 @@
-import { HOUR_MS, shiftDay, wallClock } from './days';
+import { DAY_MS, HOUR_MS, shiftDay, wallClock } from './days';
 
 const MAX_WAKING_MS = HOUR_MS;
 const EVENING_MS = 18 * HOUR_MS;
 const NOON_MS = 12 * HOUR_MS;
 
-/** Joins intervals at most an hour apart, counting time that several of them cover once. */
+/**
+ * Joins intervals at most an hour apart, counting time that several of them cover once. One longer
+ * than a day is a recording left running, and is ignored: it would swallow the nights under it.
+ */
 function stretchesOf(intervals) {
 	const stretches = [];
 	for (const { startMs, endMs, offsetMinutes } of intervals) {
+		if (endMs - startMs > DAY_MS) continue;
 		const last = stretches.at(-1);
 		if (last && startMs - last.endMs <= MAX_WAKING_MS) {
 			last.asleepMs += Math.max(0, endMs - Math.max(startMs, last.endMs));

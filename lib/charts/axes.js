@@ -1,14 +1,14 @@
 import { dayFromNumber, dayNumber } from '@/lib/days';
 import { formatDate } from '@/lib/format';
 
-/** Three to six round values that enclose `low` to `high`, at least 1 apart. */
+/** Three to six round values that enclose `low` to `high`, at least 1 apart, and below 0 only if `low` is. */
 export function roundTicks(low, high) {
 	const rough = Math.max((high - low) / 4, 1);
 	const magnitude = 10 ** Math.floor(Math.log10(rough));
 	const step = [1, 2, 5, 10].find((factor) => factor * magnitude >= rough) * magnitude;
-	const padding = high - low < step ? 1 : 0;
-	const first = Math.floor(low / step) - padding;
-	const last = Math.ceil(high / step) + padding;
+	const padding = high - low <= step ? 1 : 0;
+	const first = Math.max(Math.floor(low / step) - padding, low < 0 ? -Infinity : 0);
+	const last = Math.max(Math.ceil(high / step) + padding, first + 2);
 	return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * step);
 }
 
