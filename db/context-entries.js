@@ -43,3 +43,16 @@ export async function typedSleepByDate(sql, dates) {
 	]);
 	return new Map(rows.map(({ date, sleepHours }) => [date, sleepHours]));
 }
+
+/** The dates from `from` on that have an entry, oldest first. */
+export async function listEntryDates(sql, from) {
+	const rows = await sql.all('SELECT date FROM context_entries WHERE date >= ? ORDER BY date', [
+		from,
+	]);
+	return rows.map(({ date }) => date);
+}
+
+/** The date of the oldest entry, or null. */
+export async function firstEntryDate(sql) {
+	return (await sql.all('SELECT min(date) AS date FROM context_entries'))[0].date;
+}

@@ -3,6 +3,7 @@ import Screen from '@/components/ui/screen';
 import Segmented from '@/components/ui/segmented';
 import Text from '@/components/ui/text';
 import Widget from '@/components/ui/widget';
+import { INTENSITY_LABELS } from '@/constants/context-log';
 import { SHORT_DISCLAIMER } from '@/constants/disclaimer';
 import { useImpactDetail } from '@/hooks/useImpact';
 import { useRange } from '@/hooks/useRange';
@@ -20,7 +21,6 @@ import UnlockButton from './UnlockButton';
 import Verdict from './Verdict';
 
 const RANGE_OPTIONS = IMPACT_RANGES.map((days) => ({ value: days, label: `${days} days` }));
-const INTENSITY_LABELS = ['Light', 'Moderate', 'Heavy'];
 const MORNING_LABELS = ['Next morning', 'Second morning', 'Third morning'];
 const OUTCOMES = {
 	restingHrBpm: {

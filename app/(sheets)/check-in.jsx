@@ -1,0 +1,5 @@
+import CheckInSheet from '@/components/context/CheckInSheet';
+
+export default function CheckInRoute() {
+	return <CheckInSheet />;
+}

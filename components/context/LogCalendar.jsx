@@ -1,0 +1,106 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import IconButton from '@/components/ui/icon-button';
+import Text from '@/components/ui/text';
+import { palette } from '@/constants/palette';
+import { cn } from '@/lib/cn';
+import { daysBetween, FIRST_DAY } from '@/lib/days';
+import { formatDate } from '@/lib/format';
+import { useToday } from '@/stores/today';
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const THEME = { calendarBackground: palette.background, weekVerticalMargin: 0 };
+
+// The library's own header and days are too small for a thumb.
+function MonthHeader({ month, addMonth, minDate = FIRST_DAY, maxDate }) {
+	const shown = month.toString('yyyy-MM');
+	return (
+		<>
+			<View className="flex-row items-center justify-between">
+				<IconButton
+					label="Previous month"
+					icon={ChevronLeft}
+					disabled={shown <= minDate.slice(0, 7)}
+					onPress={() => addMonth(-1)}
+				/>
+				<Text variant="strong">{formatDate(`${shown}-01`, 'MMMM yyyy')}</Text>
+				<IconButton
+					label="Next month"
+					icon={ChevronRight}
+					disabled={shown >= maxDate.slice(0, 7)}
+					onPress={() => addMonth(1)}
+				/>
+			</View>
+			<View aria-hidden className="flex-row pb-1">
+				{WEEKDAYS.map((weekday) => (
+					<Text
+						key={weekday}
+						variant="caption"
+						maxFontSizeMultiplier={1.3}
+						className="flex-1 text-center"
+					>
+						{weekday}
+					</Text>
+				))}
+			</View>
+		</>
+	);
+}
+
+function DayCell({ date, state, marking: { selected, marked } = {}, onPress }) {
+	const isClosed = state === 'disabled';
+	return (
+		<Pressable
+			role="button"
+			aria-label={`${formatDate(date.dateString, 'EEEE, MMMM d')}${marked ? ', has an entry' : ''}${selected ? ', selected' : ''}`}
+			disabled={isClosed}
+			onPress={() => onPress(date)}
+			className={cn(
+				'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
+				selected && 'bg-primary',
+				isClosed && 'opacity-30'
+			)}
+		>
+			<Text maxFontSizeMultiplier={1.3}>{date.day}</Text>
+			{marked && (
+				<View
+					className={cn(
+						'absolute bottom-1.5 h-1 w-1 rounded-full',
+						selected ? 'bg-foreground' : 'bg-link'
+					)}
+				/>
+			)}
+		</Pressable>
+	);
+}
+
+/** The days from `firstDay` to today, with a dot under each of `entryDates`. */
+export default function LogCalendar({ date, firstDay, entryDates, onPick }) {
+	const today = useToday();
+	const isLimited = firstDay !== FIRST_DAY;
+	const marks = Object.fromEntries(entryDates.map((day) => [day, { marked: true }]));
+	const bounds = { minDate: isLimited ? firstDay : undefined, maxDate: today };
+	return (
+		<>
+			<View className="-mx-4">
+				<Calendar
+					{...bounds}
+					initialDate={date}
+					hideExtraDays
+					markedDates={{ ...marks, [date]: { ...marks[date], selected: true } }}
+					customHeader={(header) => <MonthHeader {...header} {...bounds} />}
+					dayComponent={DayCell}
+					onDayPress={({ dateString }) => onPick(dateString)}
+					theme={THEME}
+					style={{ paddingLeft: 0, paddingRight: 0 }}
+				/>
+			</View>
+			<Text variant="caption">
+				A dot marks a day with an entry.
+				{isLimited && ` The free plan covers the last ${daysBetween(firstDay, today) + 1} days.`}
+			</Text>
+		</>
+	);
+}
