@@ -11,9 +11,9 @@ if (!name) {
 try {
 	// npm runs scripts from the project's root, wherever it was called.
 	const file = path.resolve(process.env.INIT_CWD ?? '.', name);
-	const { replay } = await load(
-		`scripts/replay/${/\.json$/i.test(name) ? 'recording' : 'export'}.js`
-	);
+	const replay = /\.json$/i.test(name)
+		? (await load('scripts/replay/recording.js')).replayRecording
+		: (await load('scripts/replay/export.js')).replayExport;
 	console.log(JSON.stringify(await replay(file), null, 2));
 } catch (error) {
 	console.error(`${name}: ${error.message}`);

@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Badge from '@/components/ui/badge';
+import Banner from '@/components/ui/banner';
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import Widget from '@/components/ui/widget';
@@ -26,7 +27,7 @@ export default function ConnectionCard({ status }) {
 		sync: {
 			label: 'Sync now',
 			icon: RefreshCw,
-			busy: progress !== null,
+			busy: sync.isPending || progress !== null,
 			onPress: () => sync.run(),
 		},
 		settings: { label: `Open ${status.storeName}`, onPress: () => openSettings.run() },
@@ -41,7 +42,9 @@ export default function ConnectionCard({ status }) {
 			link={offersDemo ? { label: 'Try the demo with made-up data', onPress: demo.enter } : null}
 		>
 			{text ? <Text variant="secondary">{text}</Text> : null}
-			{error && status.state === 'connected' ? <Text variant="error">{error}</Text> : null}
+			{error && actions.includes('sync') ? (
+				<Banner tone="error" title="The last sync failed" message={error} />
+			) : null}
 			{steps ? <Steps steps={steps} /> : null}
 			{actions.map((action, index) => (
 				<Button key={action} variant={index === 0 ? 'primary' : 'secondary'} {...buttons[action]} />

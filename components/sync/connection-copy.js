@@ -43,7 +43,7 @@ export function describeConnection({ state, storeName, hidesDenial, metrics }) {
 				...notConnected,
 				text: `Nothing has arrived from ${storeName} yet. If your watch has data there, access is probably off.`,
 				steps,
-				actions: ['settings', 'connect'],
+				actions: ['settings', 'sync'],
 			};
 		case 'connected': {
 			const connected = { label: 'Connected', color: palette.good, actions: ['sync', 'settings'] };

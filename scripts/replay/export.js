@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { open } from 'node:fs/promises';
-import { openDatabase } from '@/db/open';
 import { listSummaries } from '@/db/summaries';
-import { clock } from '@/devices/clock';
 import { dayRange, FIRST_DAY, LAST_DAY } from '@/lib/days';
-import { createApp } from '@/services/create-app';
+import { openMemoryApp } from '@/scripts/node/app';
 import { importExport } from '@/services/import/import-export';
 
 const FIELDS = ['morningHrvMs', 'restingHrBpm', 'sleepHours', 'recoveryScore', 'band'];
@@ -33,18 +30,14 @@ function everyDay(summaries) {
 
 /** Imports the export at `path` into an empty database, in this process's zone, and gives its days. */
 export async function replayExport(path) {
-	const db = await openDatabase(':memory:');
+	const app = await openMemoryApp({ settings: { isPremium: true } });
 	// Node holds the database in memory, where a write-ahead log would be a second copy of it.
-	await db.read((sql) => sql.exec('PRAGMA journal_mode = MEMORY'));
-	const settings = { get: () => ({ isPremium: true }) };
+	await app.db.read((sql) => sql.exec('PRAGMA journal_mode = MEMORY'));
 	try {
-		const { unreadable } = await importFrom(
-			createApp({ db, settings, clock, newId: randomUUID }),
-			path
-		);
+		const { unreadable } = await importFrom(app, path);
 		if (unreadable > 0) console.error(`Records left out as unreadable: ${unreadable}`);
-		return everyDay(await db.read((sql) => listSummaries(sql, FIRST_DAY, LAST_DAY)));
+		return everyDay(await app.db.read((sql) => listSummaries(sql, FIRST_DAY, LAST_DAY)));
 	} finally {
-		await db.close();
+		await app.db.close();
 	}
 }

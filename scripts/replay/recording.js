@@ -6,7 +6,7 @@ import { readReading } from '@/services/readings/stored-reading';
 import { beginReading, finishReading, saveReading } from '@/services/readings/take-reading';
 
 /** The reading that the app would save for the recording in `file`. */
-export async function replay(file) {
+export async function replayRecording(file) {
 	const text = new TextDecoder().decode(await readFile(file));
 	const { kind, frames } = parseInput(recordingSchema, JSON.parse(text));
 	const app = await openMemoryApp({ settings: { isPremium: true } });
