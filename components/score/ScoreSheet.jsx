@@ -54,7 +54,7 @@ function Explanation({ day }) {
 				/>
 				<ListRow
 					title="Sleep"
-					detail={`${slept}. 7 h or more adds 5; under 5 h takes 10.`}
+					detail={`${slept} (+5 from 7 h, −10 under 5 h)`}
 					value={signed('sleep')}
 				/>
 			</Widget>

@@ -1,17 +1,9 @@
 // Opens Measure among the app's real routes, with a local camera and fake timers.
-import { router } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listReadings } from '@/db/measurements';
-import { openDatabase } from '@/db/open';
 import { createLocalCamera } from '@/devices/camera/local';
 import { FIRST_DAY, LAST_DAY } from '@/lib/days';
-import { createApp } from '@/services/create-app';
-import { openSettings } from '@/stores/settings';
-
-let mockApp;
-jest.mock('@/hooks/open-app', () => ({ openApp: async () => mockApp }));
-jest.mock('expo-font', () => ({ useFonts: () => [true] }));
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+import { createScreenApp, goTo, show } from '@/test/screens';
 
 export const HRV = 'HRV + heart rate';
 export const HEART_RATE = 'Heart rate only';
@@ -24,19 +16,12 @@ export async function press(text) {
 }
 
 export async function openMeasure({ camera, isPremium = false } = {}) {
-	const settings = await openSettings({ getItem: async () => null, setItem: async () => {} });
-	await settings.update({ disclaimerAccepted: true, onboarded: true, isPremium });
-	let ids = 0;
 	const awake = new Set();
-	mockApp = createApp({
-		db: await openDatabase('test'),
-		settings,
-		clock: { now: () => Date.now(), offsetMinutesAt: () => 0 },
-		newId: () => `id-${(ids += 1)}`,
+	const app = await createScreenApp({
+		now: '2026-03-10T07:00Z',
+		premium: isPremium,
 		camera: createLocalCamera(camera),
-		haptics: { success: jest.fn(), warning: jest.fn() },
 		links: { canOpenAppSettings: true, openAppSettings: jest.fn() },
-		health: require('@/devices/health/index.js').health,
 		awake,
 		keepAwake() {
 			const hold = {};
@@ -44,12 +29,9 @@ export async function openMeasure({ camera, isPremium = false } = {}) {
 			return () => awake.delete(hold);
 		},
 	});
-	renderRouter('./app');
-	jest.setSystemTime(Date.parse('2026-03-10T07:00Z'));
-	await pass(20);
-	act(() => router.push('/measure'));
-	await pass(20);
-	return mockApp;
+	await show(app);
+	await goTo('/measure');
+	return app;
 }
 
 export const savedReadings = (app) => app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY));
