@@ -1,50 +1,23 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import TagImpactScreen from '@/app/impact/[tag]';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { removeContextEntry } from '@/db/context-entries';
-import { watchApp } from '@/hooks/query-client';
-import { AppContext } from '@/hooks/useApp';
 import { fourBadDays, makeDays } from '@/lib/impact/__tests__/make-days';
 import { simulateDays } from '@/lib/impact/simulate';
 import { addActivities } from '@/services/context/add-activities';
-import { openTestApp } from '@/services/import/__tests__/open-test-app';
 import { deleteReading } from '@/services/readings/stored-reading';
-import { openSettings } from '@/stores/settings';
 import { storeLifestyle } from '@/test/lifestyle';
-import ImpactTable from '../ImpactTable';
+import { createScreenApp, settle, show } from '@/test/screens';
 
-let stopWatching;
-afterEach(() => stopWatching());
-
-async function showTable(days, { isPremium = true } = {}) {
-	const settings = await openSettings({
-		getItem: () => JSON.stringify({ isPremium }),
-		setItem() {},
-	});
-	const app = { ...(await openTestApp()), settings };
+async function showTable(days, { premium = true } = {}) {
+	const app = await createScreenApp({ premium });
 	const dates = await storeLifestyle(app, days);
-	const { queryClient, stop } = watchApp(app);
-	stopWatching = stop;
-	const Layout = () => (
-		<AppContext value={app}>
-			<QueryClientProvider client={queryClient}>
-				<Stack />
-			</QueryClientProvider>
-		</AppContext>
-	);
-	renderRouter({
-		_layout: Layout,
-		index: () => <ImpactTable rangeDays={90} />,
-		'impact/[tag]': TagImpactScreen,
-		paywall: () => null,
-	});
+	await show(app, '/trends?range=90');
 	await screen.findByText(/^(90|365) days$/);
 	return { app, dates };
 }
 
 async function openTag(label, expected) {
 	fireEvent.press(screen.getByText(label));
+	await settle();
 	expect(await screen.findByText(expected)).toBeTruthy();
 }
 
@@ -127,7 +100,7 @@ test('the table says when unlogged days count as without', async () => {
 });
 
 test('a free user sees progress and a lock, and the result once premium', async () => {
-	const { app } = await showTable(fourBadDays(), { isPremium: false });
+	const { app } = await showTable(fourBadDays(), { premium: false });
 	expectText('4 days with, 23 without', 'Unlock results');
 	await openTag('Alcohol', 'Result ready');
 	expectNoText(/%/);

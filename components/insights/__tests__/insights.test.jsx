@@ -1,22 +1,21 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { install, pass, press } from '@/components/paywall/__tests__/billing-screens';
+import { act, screen } from 'expo-router/testing-library';
 import { SHORT_DISCLAIMER } from '@/constants/disclaimer';
 import { createLocalBilling } from '@/devices/billing/local';
 import { fourBadDays } from '@/lib/impact/__tests__/make-days';
 import { storeLifestyle } from '@/test/lifestyle';
+import { createScreenApp, press, settle, show } from '@/test/screens';
 
 async function showInsights(owned) {
-	const app = await install('/insights', { billing: createLocalBilling({ owned }) });
+	const app = await createScreenApp({ billing: createLocalBilling({ owned }) });
+	await show(app, '/insights');
 	await act(() => storeLifestyle(app, fourBadDays()));
-	await pass();
+	await settle();
 	expect(screen.getByText(SHORT_DISCLAIMER)).toBeOnTheScreen();
 }
 
 test('a free user sees one insight and can dismiss it', async () => {
 	await showInsights([]);
-	fireEvent.press(screen.getByLabelText(/^Dismiss/));
-	await pass();
-	await pass();
+	await press(/^Dismiss/);
 	expect(screen.getByText('All caught up')).toBeOnTheScreen();
 	expect(screen.getByText('More with Premium')).toBeOnTheScreen();
 });

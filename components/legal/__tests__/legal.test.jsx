@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { install, pass, press } from '@/components/paywall/__tests__/billing-screens';
+import { createScreenApp, press, settle, show } from '@/test/screens';
 
 const FIRST_RUN = { disclaimerAccepted: false, onboarded: false };
 
@@ -11,21 +11,21 @@ it("Health Connect's link launches into the policy, even before onboarding", asy
 			return () => {};
 		},
 	};
-	await install('/', { settings: FIRST_RUN, policyLink });
-	await pass();
+	await show(await createScreenApp({ settings: FIRST_RUN, policyLink }), '/');
+	await settle();
 	expect(screen).toHavePathname('/privacy');
 	expect(screen.getByText('Health data that the app reads')).toBeOnTheScreen();
 
 	act(() => router.back());
-	await pass();
+	await settle();
 	expect(screen).toHavePathname('/onboarding');
 });
 
 it('the link opens the policy over a running app', async () => {
 	const policyLink = { subscribe: jest.fn(() => () => {}) };
-	await install('/', { policyLink });
+	await show(await createScreenApp({ policyLink }), '/');
 	act(() => policyLink.subscribe.mock.lastCall[0]());
-	await pass();
+	await settle();
 	expect(screen).toHavePathname('/privacy');
 });
 
@@ -33,7 +33,7 @@ it.each([
 	['Terms of use', 'Restoring and refunds'],
 	['Privacy policy', 'What leaves the device'],
 ])('the paywall links to the %s', async (link, heading) => {
-	await install('/paywall');
+	await show(await createScreenApp(), '/paywall');
 	await press(link);
 	expect(screen.getByText(heading)).toBeOnTheScreen();
 });

@@ -2,13 +2,15 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { createLocalBilling } from '@/devices/billing/local';
-import { install, pass, press } from './billing-screens';
+import { createScreenApp, press, settle, show } from '@/test/screens';
 
 const UNAVAILABLE = 'Store unavailable, try again later.';
 const BUY_YEARLY = 'Subscribe for $39.99 a year';
+const offline = () => ({ isOnline: jest.fn(async () => false) });
 
 async function openPaywall(options) {
-	const app = await install('/settings', options);
+	const app = await createScreenApp(options);
+	await show(app, '/settings');
 	await press('See Premium');
 	return app;
 }
@@ -17,16 +19,16 @@ it('lists the four plans, and words the charge for the chosen one', async () => 
 	await openPaywall();
 	expect(screen.getAllByRole('radio', { name: /\$/ })).toHaveLength(4);
 	expect(screen.getByText(/Sandbox: nothing is charged/)).toBeOnTheScreen();
-	await press('Weekly');
+	await press(/^Weekly/, 'radio');
 	expect(screen.getByText(/Renews automatically at \$2\.99 a week/)).toBeOnTheScreen();
-	await press('Lifetime');
+	await press(/^Lifetime/, 'radio');
 	expect(screen.getByText('Buy for $99.99')).toBeOnTheScreen();
 	expect(screen.queryByText(/Renews automatically/)).toBeNull();
 });
 
 it('acceptance check 9: after a purchase and a reinstall, Restore turns premium back on', async () => {
 	const { billing } = await openPaywall();
-	await press('Monthly');
+	await press(/^Monthly/, 'radio');
 	await press('Subscribe for $7.99 a month');
 	expect(screen).toHavePathname('/settings');
 	expect(screen.getByText('Premium, monthly')).toBeOnTheScreen();
@@ -34,7 +36,8 @@ it('acceptance check 9: after a purchase and a reinstall, Restore turns premium 
 
 	// The store is away at launch, or the refresh there would restore before anyone could tap.
 	billing.setAvailable(false);
-	const reinstalled = await install('/settings', { billing });
+	const reinstalled = await createScreenApp({ billing });
+	await show(reinstalled, '/settings');
 	expect(screen.getByText('Free plan')).toBeOnTheScreen();
 	billing.setAvailable(true);
 	await press('Restore purchases');
@@ -43,16 +46,15 @@ it('acceptance check 9: after a purchase and a reinstall, Restore turns premium 
 });
 
 it('acceptance check 11: in airplane mode the store is unavailable and measuring works', async () => {
-	await openPaywall({ isOnline: false });
+	await openPaywall({ network: offline() });
 	expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
 	expect(screen.queryByText(BUY_YEARLY)).toBeNull();
 
 	act(() => router.replace('/measure'));
-	await pass();
-	await pass();
+	await settle();
 	await press('Heart rate only');
-	await pass(41_000);
-	await pass();
+	await settle(41_000);
+	await settle();
 	expect(screen.getByText('Save reading')).toBeOnTheScreen();
 });
 
@@ -78,7 +80,7 @@ it('says that a purchase is pending, and closes when it is approved', async () =
 	await press(BUY_YEARLY);
 	expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
 	await act(() => billing.approvePending());
-	await pass();
+	await settle();
 	expect(screen).toHavePathname('/settings');
 	expect(screen.getByText('Premium, yearly')).toBeOnTheScreen();
 });
@@ -91,18 +93,20 @@ it('says so when there is nothing to restore', async () => {
 
 it('keeps cached premium offline, and drops a lapsed plan on returning online', async () => {
 	AppState.addEventListener.mockClear();
-	const app = await install('/settings', { settings: { isPremium: true }, isOnline: false });
+	const app = await createScreenApp({ settings: { isPremium: true }, network: offline() });
+	await show(app, '/settings');
 	expect(screen.queryByText('Free plan')).toBeNull();
 	app.network.isOnline.mockResolvedValue(true);
 	act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-	await pass();
+	await settle();
 	expect(screen.getByText('Free plan')).toBeOnTheScreen();
 });
 
 it('sells a subscriber nothing more, and leads to the store to manage the plan', async () => {
 	const manageUrl = 'https://store.example/subscriptions';
 	const billing = { ...createLocalBilling({ owned: ['monthly', 'lifetime'] }), manageUrl };
-	const app = await install('/paywall', { billing, settings: { isPremium: true } });
+	const app = await createScreenApp({ billing, settings: { isPremium: true } });
+	await show(app, '/paywall');
 	expect(screen.queryByText(BUY_YEARLY)).toBeNull();
 	expect(screen.getByText(/monthly subscription still renews/)).toBeOnTheScreen();
 	await press('Manage subscription');

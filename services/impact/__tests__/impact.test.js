@@ -1,12 +1,12 @@
 import { todayOf } from '@/lib/clock';
 import { fourBadDays, makeDays } from '@/lib/impact/__tests__/make-days';
-import { openTestApp } from '@/services/import/__tests__/open-test-app';
+import { createTestApp } from '@/test/app';
 import { storeLifestyle } from '@/test/lifestyle';
 import { impactInsights } from '../impact-insights';
 import { readImpactDetail, readImpactTable } from '../read-impact';
 
 async function appWith(days, options) {
-	const app = await openTestApp(options);
+	const app = await createTestApp({ premium: true, ...options });
 	await storeLifestyle(app, days);
 	return app;
 }
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('the free plan gets progress over the year, and no result', async () => {
-	const app = await appWith(fourBadDays(), { isPremium: false });
+	const app = await appWith(fourBadDays(), { premium: false });
 	const row = { tag: 'alcohol', daysWith: 4, daysWithout: 23, nextStep: null };
 	expect((await readImpactTable(app, { rangeDays: 7 })).rows).toEqual([row]);
 	expect(await readImpactDetail(app, { tag: 'alcohol', rangeDays: 365 })).toEqual({

@@ -1,60 +1,58 @@
-import { listSummaries } from '@/db/summaries';
 import { readSyncState, updateSyncState } from '@/db/sync-state';
-import { FIRST_DAY, LAST_DAY } from '@/lib/days';
+import { openMemoryDatabase } from '@/scripts/node/sqlite';
 import { connectHealth } from '@/services/sync/connection';
 import { runSync } from '@/services/sync/run-sync';
 import { readAllowances } from '@/services/tier';
+import { createTestApp } from '@/test/app';
+import { allSummaries } from '@/test/data';
+import { dumpDatabase } from '@/test/database';
 import { exportXml, memoryFile, simulateExport, zipLikeIos } from '@/test/health-export';
 import { importExport } from '../import-export';
-import { NOW, openTestApp } from './open-test-app';
 
 const xmlOf = (options) => exportXml(...simulateExport(options).records());
 const fileOf = (options) => memoryFile(xmlOf(options));
-const summariesOf = (app) => app.db.read((sql) => listSummaries(sql, FIRST_DAY, LAST_DAY));
 const totalOf = (added) => Object.values(added).reduce((sum, count) => sum + count, 0);
 const TWO_BATCHES = { dayCount: 9, heartRatesPerDay: 450 };
 
-function everyRow(app) {
-	return app.db.read(async (sql) => {
-		const tables = await sql.all("SELECT name FROM sqlite_master WHERE type = 'table'");
-		const rows = await Promise.all(tables.map(({ name }) => sql.all(`SELECT * FROM ${name}`)));
-		return JSON.stringify(rows);
-	});
-}
+/** The last day of `simulateExport`. */
+const NOW = Date.parse('2026-11-01T22:30:00Z');
+const openInParis = (options) =>
+	createTestApp({ now: NOW, zone: 'Europe/Paris', premium: true, ...options });
 
-async function appWithEarlierImport() {
-	const app = await openTestApp();
+async function appWithEarlierImport(options) {
+	const app = await openInParis(options);
 	await importExport(app, fileOf({ dayCount: 5, lastDay: '2026-10-26' }));
-	return { app, before: await everyRow(app) };
+	return { app, before: await dumpDatabase(app) };
 }
 
 test('gives each day its values, across a change of the clocks and past 90 days', async () => {
-	const app = await openTestApp();
+	const app = await openInParis();
 	const { records, expected } = simulateExport({ dayCount: 120 });
 	const zip = zipLikeIos({ 'apple_health_export/export.xml': exportXml(...records()) });
 	const { added } = await importExport(app, memoryFile(zip));
 
 	expect(added).toEqual({ hr: 1440, hrv_sdnn: 360, resting_hr: 120, sleep_asleep: 360 });
-	const summaries = await summariesOf(app);
+	const summaries = await allSummaries(app);
 	expect(summaries).toMatchObject(expected);
 	expect(summaries.filter((day) => day.recoveryScore !== null)).toHaveLength(117);
 });
 
 test('the same file adds nothing, and a later export only its new days', async () => {
-	const app = await openTestApp();
+	const app = await openInParis();
 	const first = { dayCount: 10, lastDay: '2026-10-22', offsetHours: 2 };
 	await importExport(app, fileOf(first));
 	expect(totalOf((await importExport(app, fileOf(first))).added)).toBe(0);
 
 	const later = { dayCount: 20, watch: 'Apple Watch de Zoé' };
 	expect(totalOf((await importExport(app, fileOf(later))).added)).toBe(10 * 19);
-	const fresh = await openTestApp();
+	const fresh = await openInParis();
 	await importExport(fresh, fileOf(later));
-	expect(await summariesOf(app)).toEqual(await summariesOf(fresh));
+	expect(await allSummaries(app)).toEqual(await allSummaries(fresh));
 });
 
 test("counts as a manual sync, and leaves the health store's place alone", async () => {
-	const app = await openTestApp({ isPremium: false });
+	const app = await openInParis({ premium: false });
+	app.clock.now = () => NOW;
 	const place = { anchor: 'a', resumeAnchor: 'b', connected: false, permission: 'denied' };
 	await app.db.write((sql) => updateSyncState(sql, place));
 	const { added } = await importExport(app, fileOf({ dayCount: 1 }));
@@ -71,14 +69,14 @@ test('a file that is cut off at its very end changes nothing', async () => {
 	const { app, before } = await appWithEarlierImport();
 	const file = memoryFile(xmlOf(TWO_BATCHES).slice(0, -5));
 	await expect(importExport(app, file)).rejects.toMatchObject({ code: 'export_cut_off' });
-	expect(await everyRow(app)).toBe(before);
+	expect(await dumpDatabase(app)).toEqual(before);
 });
 
 test('cancelling at any step changes nothing', async () => {
 	const { app, before } = await appWithEarlierImport();
 	const file = fileOf(TWO_BATCHES);
 	const steps = [];
-	await importExport(await openTestApp(), file, { onProgress: (step) => steps.push(step) });
+	await importExport(await openInParis(), file, { onProgress: (step) => steps.push(step) });
 	expect(steps.map(({ phase }) => phase).join()).toMatch(/^(reading,){2,}saving,saving,saving$/);
 
 	for (let last = 0; last < steps.length; last++) {
@@ -88,17 +86,18 @@ test('cancelling at any step changes nothing', async () => {
 		await expect(
 			importExport(app, file, { signal: controller.signal, onProgress })
 		).rejects.toMatchObject({ code: 'cancelled' });
-		expect(await everyRow(app)).toBe(before);
+		expect(await dumpDatabase(app)).toEqual(before);
 	}
 });
 
 test('a failure at any statement changes nothing, and the next try works', async () => {
-	const { app, before } = await appWithEarlierImport();
+	const connection = await openMemoryDatabase();
+	const { app, before } = await appWithEarlierImport({ connection });
 	const file = fileOf({ dayCount: 9 });
 	let untilFailure = -1;
 	for (const method of ['execAsync', 'runAsync', 'getAllAsync']) {
-		const real = app.connection[method];
-		app.connection[method] = (...args) =>
+		const real = connection[method];
+		connection[method] = (...args) =>
 			untilFailure-- === 0 ? Promise.reject(new Error('database or disk is full')) : real(...args);
 	}
 
@@ -112,15 +111,15 @@ test('a failure at any statement changes nothing, and the next try works', async
 		untilFailure = -1;
 		if (!error) break;
 		expect(error.code).toBe('disk_full');
-		expect(await everyRow(app)).toBe(before);
+		expect(await dumpDatabase(app)).toEqual(before);
 		failures++;
 	}
 	expect(failures).toBeGreaterThan(15);
-	expect(await summariesOf(app)).toHaveLength(11);
+	expect(await allSummaries(app)).toHaveLength(11);
 });
 
 test('waits for a running sync', async () => {
-	const app = await openTestApp();
+	const app = await openInParis();
 	await connectHealth(app);
 	const release = app.health.hold();
 	const sync = runSync(app, { trigger: 'manual' });
@@ -130,15 +129,15 @@ test('waits for a running sync', async () => {
 	expect(onProgress).not.toHaveBeenCalled();
 	release();
 	await Promise.all([sync, importing]);
-	expect(await summariesOf(app)).toHaveLength(1);
+	expect(await allSummaries(app)).toHaveLength(1);
 });
 
 test('the database stays free while the file is read', async () => {
-	const app = await openTestApp();
+	const app = await openInParis();
 	const file = fileOf({ dayCount: 1 });
 	const seen = [];
 	async function read(offset, length) {
-		seen.push(await summariesOf(app));
+		seen.push(await allSummaries(app));
 		return file.read(offset, length);
 	}
 	await importExport(app, { ...file, read });

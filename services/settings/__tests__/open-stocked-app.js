@@ -1,9 +1,8 @@
 import { listContextEntries, upsertContextEntries } from '@/db/context-entries';
-import { createLocalReminders } from '@/devices/reminders/local';
-import { createLocalSharing } from '@/devices/sharing/local';
-import { openTestApp } from '@/services/import/__tests__/open-test-app';
+import { openMemoryDatabase } from '@/scripts/node/sqlite';
 import { editReading } from '@/services/readings/stored-reading';
 import { openSettings } from '@/stores/settings';
+import { createTestApp } from '@/test/app';
 import { storeLifestyle } from '@/test/lifestyle';
 
 /** An app whose `days` end today. `note` goes on today's reading and on today's log. */
@@ -12,12 +11,12 @@ export async function openStockedApp(days, { note, ...settings } = {}) {
 		getItem: async () => JSON.stringify({ isPremium: true, ...settings }),
 		setItem: async () => {},
 	};
+	const connection = await openMemoryDatabase();
 	const app = {
-		...(await openTestApp()),
+		...(await createTestApp({ connection, now: '2026-11-01T22:30:00Z', zone: 'Europe/Paris' })),
+		connection,
 		storage,
 		settings: await openSettings(storage),
-		reminders: createLocalReminders(),
-		sharing: createLocalSharing(),
 	};
 	const today = (await storeLifestyle(app, days)).at(-1);
 	if (note) {

@@ -3,11 +3,12 @@ import { health as noStore } from '@/devices/health';
 import { createLocalHealthSource } from '@/devices/health/local';
 import { DAY_MS, HOUR_MS } from '@/lib/days';
 import { chooseHrvSource } from '@/services/days/refresh-days';
-import { openTestApp } from '@/services/import/__tests__/open-test-app';
 import { connectHealth } from '@/services/sync/connection';
 import { runSync } from '@/services/sync/run-sync';
+import { createTestApp } from '@/test/app';
 import { readSyncStatus } from '../read-sync-status';
 
+const IN_PARIS = { now: '2026-11-01T22:30:00Z', zone: 'Europe/Paris', premium: true };
 const SIX_TODAY = Date.parse('2026-11-01T06:00:00+01:00');
 
 function sample(type, daysAgo, value, origin = 'Watch') {
@@ -25,7 +26,11 @@ function sample(type, daysAgo, value, origin = 'Watch') {
 }
 
 async function synced(samples, options) {
-	const app = await openTestApp({ health: createLocalHealthSource({ samples }), ...options });
+	const app = await createTestApp({
+		...IN_PARIS,
+		health: createLocalHealthSource({ samples }),
+		...options,
+	});
 	await connectHealth(app);
 	await runSync(app, { trigger: 'connect' });
 	return app;
@@ -57,7 +62,7 @@ test("gives each metric's latest sample, its week and what the last sync added",
 });
 
 test('a free user sees when an old sample came, but not its value', async () => {
-	const app = await synced([sample('hrv_sdnn', 7, 40)], { isPremium: false });
+	const app = await synced([sample('hrv_sdnn', 7, 40)], { premium: false });
 	expect((await readSyncStatus(app)).metrics.hrv.latest).toMatchObject({
 		date: '2026-10-25',
 		value: null,
@@ -115,7 +120,10 @@ test.each([
 	[{ state: 'denied' }, { permissionStatus: async () => 'denied' }, { permission: 'denied' }],
 	[{ state: 'waiting', canDisconnect: true }, { hidesDenial: true }, { connected: true }],
 ])('reports %j', async (expected, health, stored) => {
-	const app = await openTestApp({ health: { ...createLocalHealthSource(), ...health } });
+	const app = await createTestApp({
+		...IN_PARIS,
+		health: { ...createLocalHealthSource(), ...health },
+	});
 	await app.db.write((sql) => updateSyncState(sql, { permission: 'unknown', ...stored }));
 	expect(await readSyncStatus(app)).toMatchObject(expected);
 });
