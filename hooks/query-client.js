@@ -15,8 +15,8 @@ export function watchApp(app) {
 		},
 	});
 	async function refresh() {
-		// A first read that is still under way would otherwise be kept, though it may predate the write.
-		await queryClient.cancelQueries({ type: 'active' });
+		// A read that is still under way would otherwise be kept, though it may predate the write.
+		await queryClient.cancelQueries();
 		await queryClient.invalidateQueries();
 	}
 

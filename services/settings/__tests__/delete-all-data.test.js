@@ -2,6 +2,7 @@ import { readSyncState, updateSyncState } from '@/db/sync-state';
 import { makeDays } from '@/lib/impact/__tests__/make-days';
 import { exportData } from '@/services/export/export-data';
 import { dismissInsight, readInsights } from '@/services/insights/insights';
+import { dumpDatabase } from '@/test/database';
 import { deleteAllData } from '../delete-all-data';
 import { openStockedApp } from './open-stocked-app';
 
@@ -15,12 +16,7 @@ async function openFullApp() {
 	return app;
 }
 
-function allRows(app) {
-	return app.db.read(async (sql) => {
-		const tables = await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table'");
-		return (await Promise.all(tables.map(({ name }) => sql.all(`SELECT * FROM ${name}`)))).flat();
-	});
-}
+const allRows = async (app) => Object.values(await dumpDatabase(app)).flat();
 
 const fileHoldsNote = async (app) =>
 	Buffer.from(await app.connection.serializeAsync()).includes(NOTE);
