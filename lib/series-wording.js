@@ -14,7 +14,9 @@ export function formatElapsed(ms) {
 	return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
 
-export const formatChange = (bpm) => `${formatSigned(bpm)} bpm`;
+/** "+6 bpm", or "No change", since "0 bpm" would read as a heart rate. */
+export const formatChange = (bpm) =>
+	Math.round(bpm) === 0 ? 'No change' : `${formatSigned(bpm)} bpm`;
 
 /** The line under an entry of summariseSteps; null for a first step that was taken. */
 export function describeStep({ readingId, changeBpm, elapsedMs, isOffSchedule }) {

@@ -17,7 +17,7 @@ export default function SeriesSummary({ kind, readings }) {
 	return (
 		<>
 			<View className="gap-1 py-4">
-				<Text variant="display" className="text-center">
+				<Text variant="display" className="text-center text-5xl">
 					{formatChange(last.changeBpm)}
 				</Text>
 				<Text className="text-center">{describeOutcome(last)}</Text>
