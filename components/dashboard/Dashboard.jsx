@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { RefreshControl } from 'react-native';
+import CheckInNudge from '@/components/context/CheckInNudge';
 import InsightsWidget from '@/components/insights/InsightsWidget';
 import Button from '@/components/ui/button';
 import Message from '@/components/ui/message';
@@ -47,6 +48,7 @@ export default function Dashboard() {
 							<RecoveryWidget day={day} />
 							<Actions onSync={onSync} />
 							<TodayWidget {...today} />
+							<CheckInNudge />
 							<Notices />
 							<WeekWidget week={week} />
 							<InsightsWidget />

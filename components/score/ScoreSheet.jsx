@@ -15,11 +15,14 @@ import { MEASURE_LABELS, sourceNameOf } from '@/lib/readings';
 import { BASE_POINTS } from '@/lib/recovery/score';
 import { describeDay } from '@/lib/recovery/words';
 
+/** A tenth of a beat a minute can be worth a point. */
+const precise = (value, unit) => `${Number(value.toFixed(1))} ${unit}`;
+
 function comparisonOf({ today, baseline, reading }, unit) {
 	if (!today) return 'None today, so it adds nothing.';
-	const value = `${formatWhole(today.value, unit)} (${sourceNameOf(reading)})`;
+	const value = `${precise(today.value, unit)} (${sourceNameOf(reading)})`;
 	return baseline
-		? `${value} against your usual ${formatWhole(baseline.usual, unit)}.`
+		? `${value} against your usual ${precise(baseline.usual, unit)}.`
 		: `${value}. It counts once there are 3 earlier days like it.`;
 }
 

@@ -25,6 +25,9 @@ test('acceptance 1: a fresh install that declines health access', async () => {
 	expect(app.health.calls.requestPermission).toBe(1);
 	expect(screen.getByText('No readings yet. Take your first measurement.')).toBeOnTheScreen();
 	expect(screen.getByText('Health data is not connected')).toBeOnTheScreen();
+
+	await press('Open Settings');
+	expect(screen.getByText(/: not connected$/)).toBeOnTheScreen();
 });
 
 test('"Not now" reaches the Dashboard without asking for access', async () => {
