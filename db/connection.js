@@ -2,7 +2,9 @@ import { AppError } from '@/lib/errors';
 import { createQueue } from '@/lib/queue';
 import { migrate } from './migrate';
 
+// A browser's SQLite has no shared memory, and keeps a write-ahead log only under an exclusive lock.
 const PRAGMAS = `
+	PRAGMA locking_mode = EXCLUSIVE;
 	PRAGMA journal_mode = WAL;
 	PRAGMA busy_timeout = 5000;
 	PRAGMA foreign_keys = ON;
