@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { load } from '../scripts/node/load.mjs';
+import { openForTest } from './support/browser.mjs';
 import { storedRows } from './support/stored-rows.mjs';
-import { openSyncPage } from './support/sync-page.mjs';
 
 const { exportXml, simulateExport, zipLikeIos } = await load('test/health-export.js');
 
@@ -12,6 +12,12 @@ const { records, expected } = simulateExport({ dayCount: 30 });
 const XML = exportXml(...records());
 const zipped = (xml) => zipLikeIos({ 'apple_health_export/export.xml': xml }, { level: 1 });
 const importButton = (page) => page.getByRole('button', { name: 'Choose export file' });
+
+async function openSyncPage(t, options) {
+	const { page, goTo } = await openForTest(t, { timezoneId: 'Europe/Paris', ...options });
+	await goTo('/sync');
+	return page;
+}
 
 async function pick(page, name, content) {
 	const [chooser] = await Promise.all([
@@ -26,7 +32,7 @@ async function pick(page, name, content) {
 }
 
 test('a picked export gives exactly its daily values, and picking it again adds nothing', async (t) => {
-	const page = await openSyncPage(t, { isPremium: true });
+	const page = await openSyncPage(t, { premium: true });
 	await pick(page, 'export.zip', zipped(XML));
 	await page.getByText('Imported 570 new samples').waitFor();
 	await page.getByText(/Added 90\sHRV readings/).waitFor();

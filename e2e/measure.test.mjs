@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { load, ROOT } from '../scripts/node/load.mjs';
-import { openWithCamera } from './support/camera-page.mjs';
+import { openForTest } from './support/browser.mjs';
 
 const RECORDINGS = path.join(ROOT, '../shared/data/pulse');
 const WHOLE_READING = { timeout: 120_000 };
@@ -24,6 +24,12 @@ function goodRecording() {
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 const button = (page, name) => page.getByRole('button', { name }).first();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+async function openWithCamera(t, cameraFrames) {
+	const { page, goTo } = await openForTest(t, { onboarded: false, cameraFrames });
+	await goTo('/');
+	return page;
+}
 
 async function passOnboarding(page) {
 	const step = button(page, /^(Next|Continue|Get started|I understand|Not now|Measure)$/);

@@ -1,9 +1,11 @@
+import assert from 'node:assert/strict';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { ROOT } from '../../scripts/node/load.mjs';
 import { serve } from './serve.mjs';
+import { fakeCameraArgs, writeVideo } from './video.mjs';
 
 const QUIET = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
 
@@ -37,7 +39,8 @@ function storeFirstSettings({ settings, premium }) {
 /**
  * Opens the web build (dist/, or the address in APP_URL) in a phone-sized Chromium with a new profile.
  * `errors` collects uncaught errors and `foreignRequests` every request to another origin.
- * @param {object} options `demoDays` opens the demo; `onboarded: false` gives a fresh install.
+ * @param {object} options `demoDays` opens the demo; `onboarded: false` gives a fresh install;
+ *   `cameraFrames` is a recording for the camera to play.
  */
 export async function openBrowser({
 	onboarded = true,
@@ -46,6 +49,7 @@ export async function openBrowser({
 	width = 390,
 	height = 844,
 	timezoneId = zoneAtHour(8),
+	cameraFrames = null,
 	args = [],
 	...contextOptions
 } = {}) {
@@ -53,9 +57,11 @@ export async function openBrowser({
 		? { url: process.env.APP_URL, close() {} }
 		: await serve(path.join(ROOT, 'dist'));
 	const profile = mkdtempSync(path.join(tmpdir(), 'hrv-profile-'));
+	const video = path.join(profile, 'finger.y4m');
+	if (cameraFrames) await writeVideo(video, cameraFrames);
 	const context = await chromium.launchPersistentContext(profile, {
 		executablePath: findChromium(),
-		args: [...QUIET, ...args],
+		args: [...QUIET, ...(cameraFrames ? fakeCameraArgs(video) : []), ...args],
 		viewport: { width, height },
 		timezoneId,
 		...contextOptions,
@@ -93,4 +99,15 @@ export async function openBrowser({
 			rmSync(profile, { recursive: true, force: true });
 		},
 	};
+}
+
+/** `openBrowser` until the test `t` ends, which an uncaught error or a foreign request then fails. */
+export async function openForTest(t, options) {
+	const browser = await openBrowser(options);
+	t.after(async () => {
+		await browser.close();
+		const { errors, foreignRequests } = browser;
+		assert.deepEqual({ errors, foreignRequests }, { errors: [], foreignRequests: [] });
+	});
+	return browser;
 }
