@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { load } from '../scripts/node/load.mjs';
 import { openForTest } from './support/browser.mjs';
-import { storedRows } from './support/stored-rows.mjs';
+import { storedFiles, storedRows } from './support/stored-rows.mjs';
 
 const { exportXml, simulateExport, zipLikeIos } = await load('test/health-export.js');
 
@@ -70,4 +70,27 @@ test('cancelling while a large export is being saved leaves nothing behind', asy
 	await page.getByRole('button', { name: 'Cancel import' }).click();
 	await page.getByText('Import cancelled').waitFor();
 	assert.deepEqual(await storedRows(page, 'SELECT * FROM heart_rate_samples LIMIT 1'), []);
+});
+
+test('an import survives a reload, and deleting all data leaves no trace in the files', async (t) => {
+	const { page, goTo, press, see } = await openForTest(t, { timezoneId: 'Europe/Paris' });
+	await goTo('/sync');
+	await pick(page, 'export.xml', XML);
+	await see('Imported 570 new samples');
+	await page.reload();
+	await see(/Added 90\sHRV readings/);
+	assert.deepEqual(await storedRows(page, DAYS), expected);
+	assert.ok((await storedFiles(page)).log.includes(expected[0].date));
+
+	await goTo('/delete-data');
+	await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+	await press('Delete everything');
+	await see('All data deleted');
+	const { main, log } = await storedFiles(page);
+	t.diagnostic(`${log.length} bytes left in the log`);
+	assert.deepEqual(
+		[main.includes(expected[0].date), log.includes(expected[0].date)],
+		[false, false]
+	);
+	assert.deepEqual(await storedRows(page, DAYS), []);
 });
