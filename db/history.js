@@ -11,18 +11,15 @@ const TABLES = {
 	sleep: 'daily_summaries WHERE syncedSleepHours IS NOT NULL',
 };
 
-/** Up to `count` days from `from` to `to` that have rows of any of `types`: the newest, or the `oldest`. Newest first. */
-export async function listHistoryDates(sql, { types, from, to, count, oldest = false }) {
-	const order = `ORDER BY date ${oldest ? 'ASC' : 'DESC'} LIMIT ?3`;
+/** The newest `count` days, up to `upTo`, that have rows of any of `types`. Newest first. */
+export async function listHistoryDates(sql, { types, upTo, count }) {
+	const newest = 'ORDER BY date DESC LIMIT ?2';
 	const parts = types.map(
 		(type) =>
-			`SELECT date FROM (SELECT DISTINCT date FROM ${TABLES[type]} AND date BETWEEN ?1 AND ?2 ${order})`
+			`SELECT date FROM (SELECT DISTINCT date FROM ${TABLES[type]} AND date <= ?1 ${newest})`
 	);
-	const rows = await sql.all(`${parts.join(' UNION ')} ${order}`, [from, to, count]);
-	return rows
-		.map(({ date }) => date)
-		.sort()
-		.reverse();
+	const rows = await sql.all(`${parts.join(' UNION ')} ${newest}`, [upTo, count]);
+	return rows.map(({ date }) => date);
 }
 
 /** The newest `perGroup` readings of each day, kind and source, newest first, each with its `groupSize`. */

@@ -49,13 +49,9 @@ export default function History() {
 							testID="history-list"
 							rows={rows}
 							// Holding the position would hide a new reading above the top of the list.
-							maintainVisibleContentPosition={{
-								autoscrollToTopThreshold: history.hasPreviousPage ? undefined : 1,
-							}}
+							maintainVisibleContentPosition={{ disabled: true }}
 							onEndReachedThreshold={1}
-							onStartReachedThreshold={1}
 							onEndReached={() => history.hasNextPage && history.fetchNextPage(whenIdle)}
-							onStartReached={() => history.hasPreviousPage && history.fetchPreviousPage(whenIdle)}
 						/>
 					)
 				}

@@ -3,7 +3,6 @@ import { listHeartRateDays } from '@/db/heart-rate-samples';
 import { listHistoryDates, listNewestReadings } from '@/db/history';
 import { listReadings } from '@/db/measurements';
 import { listSummaries } from '@/db/summaries';
-import { FIRST_DAY, LAST_DAY, shiftDay } from '@/lib/days';
 import { groupBy } from '@/lib/group';
 import { HISTORY_FILTERS } from '@/lib/history';
 import { firstVisibleDay, requireVisibleDay } from '@/services/tier';
@@ -42,32 +41,19 @@ async function rowsOf(sql, dates, types) {
 }
 
 /**
- * One page of History's rows, newest day first. A `cursor` is `{ to }` for the days up to a date or
- * `{ from }` for those since one; `older` and `newer` are the neighbouring pages' cursors, or null.
- * The last page that the tier may see ends in a locked row when older days exist.
+ * The rows of the newest days up to `upTo`. `olderDate` starts the next page, or is null on the last
+ * one that the tier may see, which ends in a locked row when older days exist.
  */
-export function readHistoryPage(app, { filter, cursor }) {
+export function readHistoryPage(app, { filter, upTo }) {
 	const { types } = HISTORY_FILTERS[filter];
 	const visibleFrom = firstVisibleDay(app);
 	return app.db.read(async (sql) => {
-		const find = (range) =>
-			listHistoryDates(sql, { types, from: FIRST_DAY, to: LAST_DAY, count: 1, ...range });
-		const from = cursor.from > visibleFrom ? cursor.from : visibleFrom;
-		const dates = await find({ ...cursor, from, count: DAYS_A_PAGE, oldest: 'from' in cursor });
-		const oldestShown = dates.at(-1) ?? from;
-		const [olderDate] =
-			oldestShown === FIRST_DAY ? [] : await find({ to: shiftDay(oldestShown, -1) });
-		const isNewest = Object.keys(cursor).length === 0;
-		const [newerDate] = isNewest
-			? []
-			: await find({ from: shiftDay(dates[0] ?? cursor.to ?? from, 1), oldest: true });
+		const found = await listHistoryDates(sql, { types, upTo, count: DAYS_A_PAGE + 1 });
+		const dates = found.slice(0, DAYS_A_PAGE).filter((date) => date >= visibleFrom);
 		const rows = await rowsOf(sql, dates, types);
-		if (olderDate < visibleFrom) rows.push({ type: 'locked', key: 'locked' });
-		return {
-			rows,
-			older: olderDate >= visibleFrom ? { to: olderDate } : null,
-			newer: newerDate ? { from: newerDate } : null,
-		};
+		const olderDate = found[dates.length] ?? null;
+		if (olderDate === null || olderDate >= visibleFrom) return { rows, olderDate };
+		return { rows: [...rows, { type: 'locked', key: 'locked' }], olderDate: null };
 	});
 }
 
