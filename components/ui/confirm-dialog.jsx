@@ -21,7 +21,7 @@ export default function ConfirmDialog({
 			<AlertDialog.Portal>
 				<Overlay modal>
 					<View className="absolute inset-0 items-center justify-center bg-black/60 p-6 web:fixed">
-						<AlertDialog.Content>
+						<AlertDialog.Content aria-modal>
 							<View className="w-[272px] gap-2 rounded-widget border border-border bg-card p-5">
 								<AlertDialog.Title asChild>
 									<Text variant="heading" className="text-[17px]">
