@@ -77,7 +77,7 @@ test('a recording becomes a saved reading that survives a reload', async (t) => 
 	await expectReadingEverywhere();
 });
 
-test('acceptance check 3: a moving finger is discarded and uses no quota', async (t) => {
+test('acceptance 3: a moving finger is discarded and uses no quota', async (t) => {
 	const { frames } = simulatePulse({ movingFinger: true, durationMs: 80_000 });
 	const page = await openWithCamera(t, frames);
 	await startHrvReading(page);

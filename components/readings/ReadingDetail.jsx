@@ -1,11 +1,9 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import LogTagsOffer from '@/components/measure/LogTagsOffer';
 import ReadingFigures from '@/components/measure/ReadingFigures';
 import UsualComparison from '@/components/measure/UsualComparison';
-import Button from '@/components/ui/button';
-import ConfirmDialog from '@/components/ui/confirm-dialog';
+import ConfirmButton from '@/components/ui/confirm-button';
 import ListRow from '@/components/ui/list-row';
 import QueryView from '@/components/ui/query-view';
 import Screen from '@/components/ui/screen';
@@ -27,7 +25,6 @@ const DELETE_NOTES = {
 function Details({ reading }) {
 	const format = useFormat();
 	const remove = useDeleteReading(useGoBack());
-	const [isAsking, setAsking] = useState(false);
 	const { id, source, situation, tags, note } = reading;
 
 	return (
@@ -52,23 +49,16 @@ function Details({ reading }) {
 				<ListRow title="Tags" value={tags.map(tagLabel).join(', ') || 'None'} />
 				{note ? <ListRow title="Note" detail={note} /> : null}
 			</Widget>
-			<Button
+			<ConfirmButton
 				label="Delete reading"
 				icon={Trash}
-				variant="danger"
 				busy={remove.isPending}
-				onPress={() => setAsking(true)}
-			/>
-			<ConfirmDialog
-				open={isAsking}
-				title="Delete this reading?"
-				message={DELETE_NOTES[source]}
-				confirmLabel="Delete"
-				onCancel={() => setAsking(false)}
-				onConfirm={() => {
-					setAsking(false);
-					remove.run(id);
+				question={{
+					title: 'Delete this reading?',
+					message: DELETE_NOTES[source],
+					confirmLabel: 'Delete',
 				}}
+				onConfirm={() => remove.run(id)}
 			/>
 		</>
 	);

@@ -32,7 +32,7 @@ export default function SeriesWidget() {
 					icon={ICONS[kind]}
 					title={title}
 					detail={about}
-					aria-label={`${title}${isPremium ? '' : ', premium'}. ${about}`}
+					aria-label={`${title}. ${about}${isPremium ? '' : ', premium'}`}
 					value={isPremium ? null : <Lock size={16} color={palette.muted} />}
 					onPress={() => choose(kind)}
 				/>

@@ -121,7 +121,7 @@ it('locks the series, their pages and their list for a free user', async () => {
 	await goTo('/series-trend/exercise');
 	see('Guided series are part of Premium.');
 	await goTo('/series?kind=unknown');
-	await press(/^Stand-up test, premium/);
+	await press(/^Stand-up test.*, premium$/);
 	expect(screen).toHavePathname('/paywall');
 	expect(app.camera.sessions.opened).toBe(0);
 });

@@ -32,7 +32,7 @@ it('shows placement help, then the countdown with the live rate, and locks the c
 	expectReleased(app);
 });
 
-it('acceptance check 3: a moving finger is discarded with the hint and uses no quota', async () => {
+it('acceptance 3: a moving finger is discarded with the hint and uses no quota', async () => {
 	const app = await openMeasure({ camera: { pulse: { movingFinger: true } } });
 	await press(HRV);
 	await pass(58_000);

@@ -23,7 +23,7 @@ async function spendHrvReadings() {
 	return app;
 }
 
-it('acceptance check 2: after three HRV readings the paywall opens and no camera starts', async () => {
+it('acceptance 2: after three HRV readings the paywall opens and no camera starts', async () => {
 	const app = await spendHrvReadings();
 	expect(screen.getByText('None left today')).toBeOnTheScreen();
 	expect(screen.getByText('3 of 3 left today')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('acceptance check 2: after three HRV readings the paywall opens and no camera
 	expect(app.camera.sessions.opened).toBe(3);
 });
 
-it('acceptance check 4: a reading saved with caffeine shows in History and on the Dashboard', async () => {
+it('acceptance 4: a reading saved with caffeine shows in History and on the Dashboard', async () => {
 	const app = await takeReading(HRV);
 	await press('Caffeine');
 	await press('Save reading');

@@ -26,7 +26,7 @@ it('lists the four plans, and words the charge for the chosen one', async () => 
 	expect(screen.queryByText(/Renews automatically/)).toBeNull();
 });
 
-it('acceptance check 9: after a purchase and a reinstall, Restore turns premium back on', async () => {
+it('acceptance 9: after a purchase and a reinstall, Restore turns premium back on', async () => {
 	const { billing } = await openPaywall();
 	await press(/^Monthly/, 'radio');
 	await press('Subscribe for $7.99 a month');
@@ -45,7 +45,7 @@ it('acceptance check 9: after a purchase and a reinstall, Restore turns premium 
 	expect(reinstalled.settings.get().isPremium).toBe(true);
 });
 
-it('acceptance check 11: in airplane mode the store is unavailable and measuring works', async () => {
+it('acceptance 11: in airplane mode the store is unavailable and measuring works', async () => {
 	await openPaywall({ network: offline() });
 	expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
 	expect(screen.queryByText(BUY_YEARLY)).toBeNull();

@@ -19,7 +19,7 @@ async function saveReminder(time) {
 	await press('Save');
 }
 
-test('acceptance check 9: the monthly plan unlocks 90-day trends and CSV export', async () => {
+test('acceptance 9: the monthly plan unlocks 90-day trends and CSV export', async () => {
 	const app = await createScreenApp();
 	await show(app, '/trends');
 	await perform(() => storeLifestyle(app, makeDays(100)));
@@ -49,7 +49,7 @@ test('a link to Export gives a free user the paywall and no file', async () => {
 	expect(app.sharing.sent).toEqual([]);
 });
 
-test('acceptance check 12: a reminder set to 07:30 appears then, and a tap opens Measure', async () => {
+test('acceptance 12: a reminder set to 07:30 appears then, and a tap opens Measure', async () => {
 	const app = await createScreenApp();
 	const { reminders } = app;
 	await show(app, '/settings');
