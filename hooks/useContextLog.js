@@ -20,6 +20,10 @@ export const useLogDay = (date) => useFirstFreshRead(readLogDay, date);
 
 export const useCheckIn = () => useFirstFreshRead(readCheckIn);
 
+/** Follows a sync that ends while the form is open. */
+export const useSyncedSleepHours = (date) =>
+	useRead(readLogDay, date).data?.entry.syncedSleepHours ?? null;
+
 export const useLogGaps = () => useRead(readLogGaps);
 
 export const useSaveEntry = () =>

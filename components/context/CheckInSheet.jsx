@@ -24,7 +24,7 @@ function CheckInForm({ night, yesterday }) {
 	const onSave = form.handleSubmit((values) => save.run({ ...values, date }));
 	return (
 		<Sheet title={TITLE} onSave={onSave} saving={save.isPending} error={save.error}>
-			<SleepFields form={form} title="Last night's sleep" entry={night} />
+			<SleepFields form={form} title="Last night's sleep" date={date} />
 			<ActivityFields form={form} title="Yesterday" date={yesterday.date} />
 			<Button label="Save check-in" busy={save.isPending} onPress={onSave} />
 			<DiscardGuard active={form.formState.isDirty && !save.isSuccess} />

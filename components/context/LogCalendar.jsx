@@ -14,7 +14,7 @@ const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const THEME = { calendarBackground: palette.background, weekVerticalMargin: 0 };
 
 // The library's own header and days are too small for a thumb.
-function MonthHeader({ month, addMonth, minDate = FIRST_DAY, maxDate }) {
+function MonthHeader({ month, addMonth, minDate, maxDate }) {
 	const shown = month.toString('yyyy-MM');
 	return (
 		<>
@@ -49,8 +49,8 @@ function MonthHeader({ month, addMonth, minDate = FIRST_DAY, maxDate }) {
 	);
 }
 
-function DayCell({ date, state, marking: { selected, marked } = {}, onPress }) {
-	const isClosed = state === 'disabled';
+function DayCell({ date, minDate, maxDate, marking: { selected, marked } = {}, onPress }) {
+	const isClosed = date.dateString < minDate || date.dateString > maxDate;
 	return (
 		<Pressable
 			role="button"
@@ -81,17 +81,16 @@ export default function LogCalendar({ date, firstDay, entryDates, onPick }) {
 	const today = useToday();
 	const isLimited = firstDay !== FIRST_DAY;
 	const marks = Object.fromEntries(entryDates.map((day) => [day, { marked: true }]));
-	const bounds = { minDate: isLimited ? firstDay : undefined, maxDate: today };
+	const bounds = { minDate: firstDay, maxDate: today };
 	return (
 		<>
 			<View className="-mx-4">
 				<Calendar
-					{...bounds}
 					initialDate={date}
 					hideExtraDays
 					markedDates={{ ...marks, [date]: { ...marks[date], selected: true } }}
 					customHeader={(header) => <MonthHeader {...header} {...bounds} />}
-					dayComponent={DayCell}
+					dayComponent={(day) => <DayCell {...day} {...bounds} />}
 					onDayPress={({ dateString }) => onPick(dateString)}
 					theme={THEME}
 					style={{ paddingLeft: 0, paddingRight: 0 }}

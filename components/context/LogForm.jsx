@@ -49,7 +49,7 @@ export default function LogForm({ entry, entryDates, firstDay, carried, onOpenDa
 			error={save.error ?? remove.error}
 		>
 			<DayField date={date} firstDay={firstDay} entryDates={entryDates} onPick={pickDay} />
-			<SleepFields form={form} title="Sleep" entry={entry} />
+			<SleepFields form={form} title="Sleep" date={date} />
 			<ActivityFields form={form} title="Activities" date={date} />
 			<TextField control={form.control} name="note" label="Note" placeholder="Optional" multiline />
 			<Button label="Save entry" busy={save.isPending} onPress={onSave} />

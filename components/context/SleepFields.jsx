@@ -1,19 +1,17 @@
 import { useController } from 'react-hook-form';
 import TextField from '@/components/ui/text-field';
 import { SLEEP_QUALITY_LABELS } from '@/constants/context-log';
+import { useSyncedSleepHours } from '@/hooks/useContextLog';
 import { useFormat } from '@/hooks/useFormat';
 import { shiftDay } from '@/lib/days';
 import { formatDate } from '@/lib/format';
 import FormSection from './FormSection';
 import LevelPicker from './LevelPicker';
 
-/** The night that ended on the date of `entry`. */
-export default function SleepFields({
-	form: { control },
-	title,
-	entry: { date, syncedSleepHours },
-}) {
+/** The night that ended on `date`. */
+export default function SleepFields({ form: { control }, title, date }) {
 	const format = useFormat();
+	const syncedSleepHours = useSyncedSleepHours(date);
 	const quality = useController({ control, name: 'sleepQuality' }).field;
 	const synced = syncedSleepHours === null ? null : format.sleep(syncedSleepHours);
 	const night = `${formatDate(shiftDay(date, -1), 'EEEE')} night`;
