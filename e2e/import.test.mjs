@@ -87,7 +87,6 @@ test('an import survives a reload, and deleting all data leaves no trace in the 
 	await press('Delete everything');
 	await see('All data deleted');
 	const { main, log } = await storedFiles(page);
-	t.diagnostic(`${log.length} bytes left in the log`);
 	assert.deepEqual(
 		[main.includes(expected[0].date), log.includes(expected[0].date)],
 		[false, false]

@@ -66,9 +66,11 @@ test('a recording becomes a saved reading that survives a reload', async (t) => 
 
 	async function expectReadingEverywhere() {
 		await openTab(page, 'History');
-		for (const text of ['Caffeine', `${rmssdMs} ms`, `${heartRateBpm} bpm`]) {
-			await shown(page, text).waitFor();
-		}
+		await button(page, new RegExp(`${rmssdMs}\\sms.*${heartRateBpm}\\sbpm.*Caffeine`)).click();
+		await button(page, 'Delete reading').waitFor();
+		assert.equal(await figure(page, 'HRV (RMSSD)'), rmssdMs);
+		assert.equal(await figure(page, 'Heart rate'), heartRateBpm);
+		await page.goBack();
 		await openTab(page, 'Dashboard');
 		await shown(page, `${rmssdMs} ms`).waitFor();
 	}
