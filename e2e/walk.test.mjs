@@ -105,7 +105,9 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 	test('a premium user in the demo sees every screen with data, and deletes a reading', (t) =>
 		walk(t, 'premium', { premium: true, demoDays: 120 }, async (user) => {
 			const { page, goTo, press, see, check, openTab, visit } = user;
-			await goTo('/');
+			await goTo('/settings');
+			await see('Last sync: Today');
+			await openTab('Dashboard');
 			await press('Sync now');
 			await check('dashboard', /Already up to date|Synced \d/);
 			await press(/Show how it is worked out/);
