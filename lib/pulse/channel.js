@@ -3,7 +3,7 @@ import { darkeningSlope } from './clean';
 import { bandPass } from './filter';
 import { judgeIntervals, summarizeIntervals } from './rules';
 import { asymmetryOf, compareShapes } from './shape';
-import { maskMistimed, steepestNear, timeOfSample, TIMING_BAND } from './timing';
+import { maskMistimed, steepestNear, timeOfSample, timingBand } from './timing';
 
 const MIN_BEATS = 3;
 const MIN_ASYMMETRY = 0.45;
@@ -11,31 +11,27 @@ const MIN_ASYMMETRY = 0.45;
 const CLIPPED_LEVEL = 254;
 const MAX_CLIPPED_SHARE = 0.25;
 
-function isClipped(levels) {
+/** The share of `levels` that are too bright to show a beat. */
+export function clippedShare(levels) {
 	let clipped = 0;
 	for (let index = 0, count = levels.length; index < count; index++) {
 		if (levels[index] >= CLIPPED_LEVEL) clipped++;
 	}
-	return clipped > MAX_CLIPPED_SHARE * levels.length;
-}
-
-/** How far the heart rate would move if the rejection rules alone chose the intervals. */
-function rateDoubt(beats, { heartRateBpm }) {
-	const unmasked = beats.map(({ timeMs }) => ({ timeMs, isSound: true }));
-	return Math.abs(summarizeIntervals(judgeIntervals(unmasked)).heartRateBpm - heartRateBpm);
+	return clipped / levels.length;
 }
 
 /**
- * Runs every stage on one colour channel, and returns the figures of `summarizeIntervals` with `rateDoubtBpm`; null when
- * the channel is clipped or carries no pulse. Only 'hrv_hr' needs every beat timed finely.
+ * Runs every stage on one colour channel, and returns the figures of `summarizeIntervals` with the
+ * `beats`; null when the channel is clipped or carries no pulse. Only 'hrv_hr' needs every beat
+ * timed finely.
  */
 export function readChannel(clockMs, levels, kind) {
-	if (isClipped(levels)) return null;
+	if (clippedShare(levels) > MAX_CLIPPED_SHARE) return null;
 	const slope = darkeningSlope(clockMs, levels);
 	const found = findBeats(slope);
 	if (found.length < MIN_BEATS || asymmetryOf(slope, found) < MIN_ASYMMETRY) return null;
 
-	const smooth = bandPass(slope, TIMING_BAND);
+	const smooth = bandPass(slope, timingBand(found, clockMs));
 	const positions = found.map((index) => steepestNear(smooth, index));
 	const beats = compareShapes(smooth, positions).map(({ misfit, isSound }, index) => ({
 		timeMs: timeOfSample(positions[index]),
@@ -43,6 +39,5 @@ export function readChannel(clockMs, levels, kind) {
 		isSound,
 	}));
 	const masked = kind === 'hrv_hr' ? maskMistimed(beats, clockMs) : beats;
-	const figures = summarizeIntervals(judgeIntervals(masked));
-	return { ...figures, rateDoubtBpm: rateDoubt(beats, figures) };
+	return { ...summarizeIntervals(judgeIntervals(masked)), beats };
 }

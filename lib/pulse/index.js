@@ -1,13 +1,14 @@
 import { hasLostTooMuch } from './blocks';
-import { readChannel } from './channel';
+import { clippedShare, readChannel } from './channel';
 import { frameClock } from './clock';
+import { isRateDoubtful } from './doubt';
 import { CHANNELS, isDark, isTooSlow, spanMs, tidyFrames } from './frames';
 import { MIN_INTERVALS, MIN_QUALITY, READING_MS } from './rules';
 
 export { READING_MS };
 
-/** Beyond this, the beats that were left out were faster or slower than the rest. */
-const MAX_RATE_DOUBT_BPM = 1.5;
+/** A channel clipped for longer misses a run of beats, which skews a rate that is changing. */
+const BRIEF_CLIPPING_SHARE = 0.03;
 
 const discard = (reason, qualityScore = 0) => ({ valid: false, reason, qualityScore });
 
@@ -16,13 +17,18 @@ function isMostlyDark({ red, green, blue }) {
 	return dark.length > red.length / 2;
 }
 
+function channelsToTry(frames) {
+	const whole = CHANNELS.filter((name) => clippedShare(frames[name]) <= BRIEF_CLIPPING_SHARE);
+	return [...whole, ...CHANNELS.filter((name) => !whole.includes(name))];
+}
+
 function judge(reading, kind) {
 	if (!reading) return discard('no_pulse');
-	const { rateDoubtBpm, ...figures } = reading;
+	const { beats, ...figures } = reading;
 	const { qualityScore, rrIntervalsMs } = figures;
 	if (qualityScore < MIN_QUALITY) return discard('unsteady', qualityScore);
 	if (rrIntervalsMs.length < MIN_INTERVALS[kind]) return discard('too_few_beats', qualityScore);
-	if (rateDoubtBpm > MAX_RATE_DOUBT_BPM) return discard('unsteady', qualityScore);
+	if (isRateDoubtful(beats, figures)) return discard('unsteady', qualityScore);
 	return { valid: true, ...figures, ...(kind === 'hr_only' && { rmssdMs: null, sdnnMs: null }) };
 }
 
@@ -44,7 +50,7 @@ export function analyzePulse(recording, kind) {
 
 	const clockMs = frameClock(frames.timeMs);
 	let closest = discard('no_pulse');
-	for (const channel of CHANNELS) {
+	for (const channel of channelsToTry(frames)) {
 		const result = judge(readChannel(clockMs, frames[channel], kind), kind);
 		if (result.valid) {
 			const likeliestFirst = [channel, ...CHANNELS.filter((other) => other !== channel)];

@@ -11,8 +11,9 @@ const MAX_CHANGE = 0.2;
 /**
  * The intervals between `beats` (`{ timeMs, isSound }`), each `{ lengthMs, endMs, isAccepted }`.
  * Rejected ones stay in the list. An interval is compared with the one before it, accepted or not.
+ * `slackMs` moves the limits by that much timing error, to find the verdicts that were close.
  */
-export function judgeIntervals(beats) {
+export function judgeIntervals(beats, slackMs = 0) {
 	const intervals = [];
 	for (let index = 1; index < beats.length; index++) {
 		const lengthMs = beats[index].timeMs - beats[index - 1].timeMs;
@@ -20,9 +21,9 @@ export function judgeIntervals(beats) {
 		const isAccepted =
 			beats[index - 1].isSound &&
 			beats[index].isSound &&
-			lengthMs >= MIN_INTERVAL_MS &&
+			lengthMs >= MIN_INTERVAL_MS - slackMs / 2 &&
 			lengthMs <= MAX_INTERVAL_MS &&
-			Math.abs(lengthMs - priorMs) <= MAX_CHANGE * priorMs;
+			Math.abs(lengthMs - priorMs) <= MAX_CHANGE * priorMs + slackMs;
 		intervals.push({ lengthMs, endMs: beats[index].timeMs, isAccepted });
 	}
 	return intervals;

@@ -15,11 +15,13 @@ export function middleOf(values) {
 	return copy[copy.length >> 1];
 }
 
-/** Each of `values` replaced by the median of those within `reach` places of it. */
+/** The median of those within `reach` places of each of `values`; of as many near either end. */
 export function runningMiddle(values, reach) {
-	return values.map((_, index) =>
-		middleOf(values.slice(Math.max(0, index - reach), index + reach + 1))
-	);
+	const width = 2 * reach + 1;
+	return values.map((_, index) => {
+		const from = Math.max(0, Math.min(index - reach, values.length - width));
+		return middleOf(values.slice(from, from + width));
+	});
 }
 
 /** How far each of `values` lies past the one before it; one shorter than `values`. */

@@ -40,8 +40,8 @@ function misfitOf(outline, typical) {
  */
 export function compareShapes(slope, positions) {
 	const spacings = spacingsOf(positions);
-	const usualSpacing = middleOf(spacings);
-	const width = Math.min(OUTLINE_MS / SAMPLE_MS, usualSpacing);
+	const usualSpacings = runningMiddle(spacings, 7);
+	const width = Math.min(OUTLINE_MS / SAMPLE_MS, middleOf(spacings));
 	const outlines = positions.map((position) => outlineAt(slope, position, width));
 	const typical = outlines[0].map((_, point) => middleOf(outlines.map((each) => each[point])));
 	const sizes = positions.map((position) => sampleAt(slope, position));
@@ -49,7 +49,8 @@ export function compareShapes(slope, positions) {
 		const misfit = misfitOf(outlines[index], typical);
 		const ratio = Math.max(sizes[index] / usualSize, usualSize / sizes[index]);
 		const hasUsualSize = ratio > 0 && ratio <= MAX_SIZE_RATIO;
-		const followsMiss = index > 0 && spacings[index - 1] > MAX_SPACING_RATIO * usualSpacing;
+		const followsMiss =
+			index > 0 && spacings[index - 1] > MAX_SPACING_RATIO * usualSpacings[index - 1];
 		return { misfit, isSound: misfit <= MAX_MISFIT && hasUsualSize && !followsMiss };
 	});
 }

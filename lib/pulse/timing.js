@@ -1,14 +1,26 @@
-import { SAMPLE_MS } from './filter';
-import { firstReaching, middleOf } from './series';
+import { SAMPLE_HZ, SAMPLE_MS } from './filter';
+import { firstReaching, middleOf, spacingsOf } from './series';
 
 /** Wider than the band that finds beats, which keeps each beat's edge sharp. */
-export const TIMING_BAND = { lowHz: 0.5, highHz: 4 };
+const TIMING_BAND = { lowHz: 0.5, highHz: 4 };
+/** Without its second harmonic a beat is a plain wave, which its neighbours pull out of place. */
+const HARMONICS = 2.5;
+/** With fewer frames a cycle, a wave shows where the frames fell more than where the beat did. */
+const MIN_FRAMES_PER_CYCLE = 3.5;
 /** A rise lasts about twice this long, and cannot be timed across a longer gap than the next. */
 const HALF_RISE_MS = 60;
 const MAX_GAP_MS = 90;
 /** A beat is displaced when it passes both: this misfit, and this multiple of the usual offset. */
 const DOUBTFUL_MISFIT = 0.2;
 const OFF_RHYTHM_RATIO = 2;
+
+/** The band that times the `found` beats (two or more): wider for a fast pulse, if frames allow. */
+export function timingBand(found, clockMs) {
+	const beatHz = SAMPLE_HZ / middleOf(spacingsOf(found));
+	const fps = (1000 * clockMs.length) / clockMs[clockMs.length - 1];
+	const wantedHz = Math.min(HARMONICS * beatHz, fps / MIN_FRAMES_PER_CYCLE);
+	return { ...TIMING_BAND, highHz: Math.max(TIMING_BAND.highHz, wantedHz) };
+}
 
 /** The fractional sample of the peak of `slope` that is uphill from `start`: the steepest rise. */
 export function steepestNear(slope, start) {
