@@ -7,6 +7,9 @@ const MIN_GAP_MS = 1;
 /** Pure callback jitter gives -0.5, and frames that are truly uneven give 0 or more. */
 const JITTER_CORRELATION = -0.2;
 
+/** The mean time from one frame to the next, on a clock that starts at 0. */
+export const meanFrameMs = (clockMs) => clockMs[clockMs.length - 1] / (clockMs.length - 1);
+
 /** Whether long gaps tend to be followed by short ones, which only late timestamps explain. */
 function isJittery(gapsMs, periodMs) {
 	// Capped, so that a few dropped frames do not outweigh everything else.

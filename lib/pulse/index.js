@@ -1,6 +1,6 @@
 import { hasLostTooMuch } from './blocks';
 import { clippedShare, readChannel } from './channel';
-import { frameClock } from './clock';
+import { frameClock, meanFrameMs } from './clock';
 import { isRateDoubtful } from './doubt';
 import { CHANNELS, isDark, isTooSlow, spanMs, tidyFrames } from './frames';
 import { MIN_INTERVALS, MIN_QUALITY, READING_MS } from './rules';
@@ -22,13 +22,13 @@ function channelsToTry(frames) {
 	return [...whole, ...CHANNELS.filter((name) => !whole.includes(name))];
 }
 
-function judge(reading, kind) {
+function judge(reading, kind, frameMs) {
 	if (!reading) return discard('no_pulse');
 	const { beats, ...figures } = reading;
 	const { qualityScore, rrIntervalsMs } = figures;
 	if (qualityScore < MIN_QUALITY) return discard('unsteady', qualityScore);
 	if (rrIntervalsMs.length < MIN_INTERVALS[kind]) return discard('too_few_beats', qualityScore);
-	if (isRateDoubtful(beats, figures)) return discard('unsteady', qualityScore);
+	if (isRateDoubtful(beats, figures, frameMs)) return discard('unsteady', qualityScore);
 	return { valid: true, ...figures, ...(kind === 'hr_only' && { rmssdMs: null, sdnnMs: null }) };
 }
 
@@ -51,7 +51,7 @@ export function analyzePulse(recording, kind) {
 	const clockMs = frameClock(frames.timeMs);
 	let closest = discard('no_pulse');
 	for (const channel of channelsToTry(frames)) {
-		const result = judge(readChannel(clockMs, frames[channel], kind), kind);
+		const result = judge(readChannel(clockMs, frames[channel], kind), kind, meanFrameMs(clockMs));
 		if (result.valid) {
 			const likeliestFirst = [channel, ...CHANNELS.filter((other) => other !== channel)];
 			return hasLostTooMuch(frames, kind, likeliestFirst) ? discard('pulse_lost') : result;

@@ -1,3 +1,4 @@
+import { meanFrameMs } from './clock';
 import { SAMPLE_HZ, SAMPLE_MS } from './filter';
 import { firstReaching, middleOf, spacingsOf } from './series';
 
@@ -17,7 +18,7 @@ const OFF_RHYTHM_RATIO = 2;
 /** The band that times the `found` beats (two or more): wider for a fast pulse, if frames allow. */
 export function timingBand(found, clockMs) {
 	const beatHz = SAMPLE_HZ / middleOf(spacingsOf(found));
-	const fps = (1000 * clockMs.length) / clockMs[clockMs.length - 1];
+	const fps = 1000 / meanFrameMs(clockMs);
 	const wantedHz = Math.min(HARMONICS * beatHz, fps / MIN_FRAMES_PER_CYCLE);
 	return { ...TIMING_BAND, highHz: Math.max(TIMING_BAND.highHz, wantedHz) };
 }

@@ -40,7 +40,7 @@ function isClose({ result, truth }, fps = 30) {
 const expectClose = (reading, fps) => expect(isClose(reading, fps)).toBe(true);
 
 describe('a simulated pulse', () => {
-	test('with faults is measured closely or discarded 19 times in 20, and is never wild', () => {
+	test('with faults gives a close rate or is discarded, and misses RMSSD once at most', () => {
 		const faulty = fc.record({
 			...heart,
 			jitterMs: sometimes(between(0, 30), 0),
@@ -54,14 +54,43 @@ describe('a simulated pulse', () => {
 			.sample(faulty, 160)
 			.map(({ recovery, ...options }) => {
 				const endHeartRateBpm = Math.max(42, options.heartRateBpm * recovery);
-				return { ...read({ ...options, endHeartRateBpm }), fps: options.fps };
+				return { ...read({ ...options, endHeartRateBpm }), options };
 			})
 			.filter(({ result }) => result.valid);
 		expect(results.length).toBeGreaterThan(80);
-		expect(results.filter((each) => !isClose(each, each.fps)).length).toBeLessThanOrEqual(8);
 		for (const { result, truth } of results) {
-			expect(Math.abs(result.heartRateBpm - truth.heartRateBpm)).toBeLessThan(10);
+			expect(Math.abs(result.heartRateBpm - truth.heartRateBpm)).toBeLessThanOrEqual(2);
 		}
+		// Stamps that are nearly a frame late can hide which frame was dropped, and so inflate RMSSD.
+		const misses = results.filter((each) => !isClose(each, each.options.fps));
+		expect(misses.length).toBeLessThanOrEqual(1);
+		for (const { options } of misses) {
+			expect(options.jitterMs).toBeGreaterThan(750 / options.fps);
+			expect(options.droppedFrames).toBeGreaterThan(0);
+		}
+	});
+
+	test('that is fast and varies near the 20% rule is measured closely or discarded', () => {
+		const variable = fc.record({
+			...heart,
+			kind: fc.constant('hr_only'),
+			heartRateBpm: between(125, 180),
+			rmssdMs: fc.constant(150),
+			secondHump: between(0.15, 0.4),
+		});
+		const property = fc.property(variable, (options) => {
+			const reading = read(options);
+			expect(!reading.result.valid || isClose(reading)).toBe(true);
+		});
+		fc.assert(property, { numRuns: 60 });
+	});
+
+	test('whose rate falls while red is briefly clipped is read from another channel', () => {
+		const { frames } = simulatePulse({ heartRateBpm: 150, endHeartRateBpm: 100, rmssdMs: 12 });
+		const red = frames.red.map((level, at) => (frames.timeMs[at] < 10000 ? 255 : level));
+		const wholeBpm = analyzePulse(frames, 'hrv_hr').heartRateBpm;
+		const { heartRateBpm } = analyzePulse({ ...frames, red }, 'hrv_hr');
+		expect(Math.abs(heartRateBpm - wholeBpm)).toBeLessThan(2);
 	});
 
 	test('is never discarded when it is clean and passes the rules with room to spare', () => {
