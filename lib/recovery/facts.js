@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/lib/days';
 import { groupBy } from '@/lib/group';
 import { needsCheck } from '@/lib/readings';
 
-export const MORNING_START_MS = 4 * HOUR_MS;
+const MORNING_START_MS = 4 * HOUR_MS;
 export const MORNING_END_MS = 11 * HOUR_MS;
 
 const inMorning = ({ timeOfDayMs }) =>

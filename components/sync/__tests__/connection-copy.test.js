@@ -7,7 +7,7 @@ test.each([
 	['install', FLOWING, 'Not connected', ['install']],
 	['off', FLOWING, 'Not connected', ['connect']],
 	['denied', FLOWING, 'Not connected', ['settings', 'connect']],
-	['waiting', FLOWING, 'Not connected', ['settings', 'connect']],
+	['waiting', FLOWING, 'Not connected', ['settings', 'sync']],
 	['connected', FLOWING, 'Connected', ['sync']],
 	['connected', { ...FLOWING, isAllowed: false }, 'Connected', ['sync', 'settings']],
 	['connected', { ...FLOWING, latest: null }, 'Connected', ['sync', 'settings']],
