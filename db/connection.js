@@ -3,10 +3,12 @@ import { createQueue } from '@/lib/queue';
 import { migrate } from './migrate';
 
 // A browser's SQLite has no shared memory, and keeps a write-ahead log only under an exclusive lock.
+// The 32 MB cache holds the index of a million heart-rate samples, which a sync writes all over.
 const PRAGMAS = `
 	PRAGMA locking_mode = EXCLUSIVE;
 	PRAGMA journal_mode = WAL;
 	PRAGMA busy_timeout = 5000;
+	PRAGMA cache_size = -32000;
 	PRAGMA foreign_keys = ON;
 	PRAGMA secure_delete = ON;
 `;

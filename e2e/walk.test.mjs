@@ -61,6 +61,7 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await openTab('Settings');
 			await check('settings', 'Your data');
 			await visit('/measure', 'left today');
+			await visit('/heart-rate', 'Nothing to chart');
 			await visit('/score', 'Your score');
 			await visit('/sync', 'Wearable sync');
 			await visit('/reminder', 'Every day at');
