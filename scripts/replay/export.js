@@ -31,8 +31,8 @@ function everyDay(summaries) {
 /** Imports the export at `path` into an empty database, in this process's zone, and gives its days. */
 export async function replayExport(path) {
 	const app = await openMemoryApp({ settings: { isPremium: true } });
-	// Node holds the database in memory, where a write-ahead log would be a second copy of it.
-	await app.db.read((sql) => sql.exec('PRAGMA journal_mode = MEMORY'));
+	// Node holds the database in memory, where a log or a large cache would be a second copy of it.
+	await app.db.read((sql) => sql.exec('PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -2000'));
 	try {
 		const { unreadable } = await importFrom(app, path);
 		if (unreadable > 0) console.error(`Records left out as unreadable: ${unreadable}`);
