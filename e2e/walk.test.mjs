@@ -65,8 +65,8 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await visit('/score', 'Your score');
 			await visit('/sync', 'Wearable sync');
 			await visit('/reminder', 'Every day at');
-			await visit('/impact/alcohol', 'Alcohol');
-			await visit('/reading/missing', 'no longer exists');
+			await visit('/impact?tag=alcohol', 'Alcohol');
+			await visit('/reading?id=missing', 'no longer exists');
 			await visit('/privacy', 'Privacy policy');
 			await visit('/terms', 'Terms of use');
 			await visit('/series?kind=coffee', 'Premium');
@@ -129,7 +129,7 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await press('HRV', 'radio');
 			await press(/RMSSD.*Camera/);
 			await check('reading', 'Edit tags and note');
-			const id = page.url().match(/reading\/([\w-]+)/)[1];
+			const id = new URL(page.url()).searchParams.get('id');
 			await press('Edit tags and note');
 			await check('edit-reading', 'Tags and note');
 			await page.getByRole('textbox', { name: 'Note' }).fill('Cold hands');
@@ -141,7 +141,7 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await press('Print or save as PDF');
 			await page.frameLocator('iframe').locator('table').first().waitFor({ state: 'attached' });
 
-			await goTo(`/reading/${id}`);
+			await goTo(`/reading?id=${id}`);
 			await press('Delete reading');
 			await check('confirm', 'Delete this reading?');
 			await press('Delete');
@@ -150,14 +150,14 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			assert.doesNotMatch(await download(user, 'Readings CSV'), /Cold hands/);
 
 			const today = await page.evaluate(() => new Date().toLocaleDateString('sv'));
-			await goTo(`/day/${today}`);
+			await goTo(`/day?date=${today}`);
 			await check('day', 'RMSSD');
 			await visit('/measure', 'Unlimited');
 			await visit('/heart-rate', 'Guided series');
 			await visit('/sync', 'Last sync');
 			await visit('/paywall', 'You have Premium');
 			await visit('/series?kind=stand_up', 'Step 1');
-			await visit('/series-trend/stand_up', 'Stand-up test');
+			await visit('/series-trend?kind=stand_up', 'Stand-up test');
 			await visit('/log', 'Activities');
 		}));
 

@@ -2,7 +2,7 @@ import { deleteReading, editReading, readReading } from '@/services/readings/sto
 import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-export const useReading = (id) => useRead(readReading, id, { gcTime: 0 });
+export const useReading = (id = null) => useRead(readReading, id, { gcTime: 0 });
 
 export const useEditReading = () =>
 	useWrite(editReading, { success: 'Reading updated', inlineError: true });

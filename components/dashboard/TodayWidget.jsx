@@ -40,7 +40,7 @@ export default function TodayWidget({ hrv, heartRate, restingHr }) {
 				reading={hrv}
 				value={headline?.valueMs}
 				unit="ms"
-				href={hrv ? `/reading/${hrv.id}` : '/measure'}
+				href={hrv ? `/reading?id=${hrv.id}` : '/measure'}
 			/>
 			<MetricRow
 				icon={Heart}
@@ -56,7 +56,7 @@ export default function TodayWidget({ hrv, heartRate, restingHr }) {
 				reading={restingHr}
 				value={restingHr?.heartRateBpm}
 				unit="bpm"
-				href={restingHr ? `/reading/${restingHr.id}` : '/score'}
+				href={restingHr ? `/reading?id=${restingHr.id}` : '/score'}
 			/>
 		</Widget>
 	);

@@ -30,7 +30,7 @@ function MoreRow({ date, hiddenCount }) {
 		<Button
 			variant="link"
 			label={formatCount(hiddenCount, 'more reading')}
-			onPress={() => router.push(`/day/${date}`)}
+			onPress={() => router.push(`/day?date=${date}`)}
 		/>
 	);
 }

@@ -1,4 +1,4 @@
 import { router } from 'expo-router';
 
 export const openTag = (tag, rangeDays) =>
-	router.push({ pathname: '/impact/[tag]', params: { tag, range: rangeDays } });
+	router.push({ pathname: '/impact', params: { tag, range: rangeDays } });

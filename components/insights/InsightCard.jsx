@@ -49,7 +49,7 @@ export default function InsightCard({ insight, className }) {
 					variant="link"
 					className="min-h-11 px-0"
 					label="See the evidence"
-					onPress={() => router.navigate({ pathname: '/impact/[tag]', params: { tag } })}
+					onPress={() => router.navigate({ pathname: '/impact', params: { tag } })}
 				/>
 			) : null}
 		</View>

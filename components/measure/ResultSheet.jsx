@@ -23,7 +23,7 @@ export default function ResultSheet({ draft, onMeasureAgain }) {
 	const situation = useWatch({ control, name: 'situation' });
 	const save = useSaveReading();
 	const [goesAgain, setGoesAgain] = useState(false);
-	useAfterSave(save, (id) => (goesAgain ? onMeasureAgain() : router.replace(`/reading/${id}`)));
+	useAfterSave(save, (id) => (goesAgain ? onMeasureAgain() : router.replace(`/reading?id=${id}`)));
 
 	const submit = (again) =>
 		handleSubmit((labels) => {

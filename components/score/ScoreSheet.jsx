@@ -68,7 +68,7 @@ function Explanation({ day }) {
 							key={date}
 							title={`${format.day(date)}, ${format.time(timeOfDayMs)}`}
 							value={formatWhole(value, 'ms')}
-							onPress={() => router.replace(`/reading/${readingId}`)}
+							onPress={() => router.replace(`/reading?id=${readingId}`)}
 						/>
 					))}
 				</Widget>

@@ -25,7 +25,7 @@ function PastSeries({ runs }) {
 		<>
 			{runs.slice(0, shown).map(({ seriesId, date, timeOfDayMs, steps }) => (
 				<Widget key={seriesId} title={format.day(date)} aside={format.time(timeOfDayMs)} flush>
-					<StepRows steps={steps} onOpen={(id) => router.navigate(`/reading/${id}`)} />
+					<StepRows steps={steps} onOpen={(id) => router.navigate(`/reading?id=${id}`)} />
 				</Widget>
 			))}
 			{runs.length > shown && (

@@ -6,7 +6,7 @@ export default function TrendButton({ kind, ...props }) {
 	return (
 		<Button
 			label="See your trend"
-			onPress={() => router.dismissTo(`/series-trend/${kind}`)}
+			onPress={() => router.dismissTo(`/series-trend?kind=${kind}`)}
 			{...props}
 		/>
 	);

@@ -12,7 +12,7 @@ async function addMornings(app, values) {
 }
 
 async function deleteReading(id) {
-	await goTo(`/reading/${id}`);
+	await goTo(`/reading?id=${id}`);
 	await press('Delete reading');
 	await press('Delete');
 }
@@ -51,7 +51,7 @@ test('acceptance 8: a free user with 20 days sees 7, then a locked row', async (
 	expect(screen.getByText(/^46 ms RMSSD/)).toBeOnTheScreen();
 	expect(screen.getByText('Older history is locked')).toBeOnTheScreen();
 
-	await goTo(`/reading/${ids[7]}`);
+	await goTo(`/reading?id=${ids[7]}`);
 	expect(screen.getByText('Part of Premium')).toBeOnTheScreen();
 });
 

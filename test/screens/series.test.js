@@ -51,7 +51,7 @@ it('guides a breathing break by its timer, to a summary and a trend', async () =
 	expect(second).toMatchObject({ kind: 'hr_only', seriesId: first.seriesId, seriesStep: 1 });
 
 	await press('See your trend');
-	expect(screen).toHavePathname('/series-trend/breathing');
+	expect(screen).toHavePathnameWithParams('/series-trend?kind=breathing');
 	see('Median of 1 series');
 });
 
@@ -118,7 +118,7 @@ it('saves the step under way at a lapse, and asks for Premium before the next', 
 it('locks the series, their pages and their list for a free user', async () => {
 	const app = await openSeries('exercise', { premium: false });
 	see('Guided series are part of Premium.');
-	await goTo('/series-trend/exercise');
+	await goTo('/series-trend?kind=exercise');
 	see('Guided series are part of Premium.');
 	await goTo('/series?kind=unknown');
 	await press(/^Stand-up test.*, premium$/);

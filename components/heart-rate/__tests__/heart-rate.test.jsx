@@ -70,7 +70,7 @@ test('200 readings are listed a few at a time, latest first', async () => {
 	see('23 of 200');
 	fireEvent.press(rows()[0]);
 	await settle();
-	expect(view.getPathname()).toBe(`/reading/${latestId}`);
+	expect(view.getPathnameWithParams()).toBe(`/reading?id=${latestId}`);
 });
 
 test('premium picks longer trends', async () => {

@@ -24,5 +24,5 @@ test('premium sees them all, and a lifestyle one opens its habit', async () => {
 	await showInsights(['yearly']);
 	expect(screen.getAllByLabelText(/^Dismiss/)).toHaveLength(3);
 	await press('See the evidence');
-	expect(screen).toHavePathname('/impact/alcohol');
+	expect(screen).toHavePathnameWithParams('/impact?tag=alcohol');
 });

@@ -104,7 +104,7 @@ it('saves once on a double tap', async () => {
 
 	const readings = await savedReadings(app);
 	expect(readings).toHaveLength(1);
-	expect(screen).toHavePathname(`/reading/${readings[0].id}`);
+	expect(screen).toHavePathnameWithParams(`/reading?id=${readings[0].id}`);
 	expect((await readAllowances(app)).hr_only).toBe(2);
 	// One for the end of the reading, one for the save.
 	expect(app.haptics.success).toHaveBeenCalledTimes(2);

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import { createScreenApp, show } from '../screens';
+
+test.each([
+	['/series-trend/stand_up', '/series-trend?kind=stand_up'],
+	['/impact/alcohol?range=90', '/impact?range=90&tag=alcohol'],
+	['/reading/gone', '/reading?id=gone'],
+	['/day', '/history'],
+	['/impact', '/trends'],
+	['/no/such/screen', '/'],
+])('the link %s leads to %s', async (link, route) => {
+	await show(await createScreenApp(), link);
+	expect(screen).toHavePathnameWithParams(route);
+});
+
+test('a link to a reading that names none says so', async () => {
+	await show(await createScreenApp(), '/reading');
+	expect(await screen.findByText(/no longer exists/)).toBeTruthy();
+});
