@@ -1,8 +1,15 @@
-import { DAY_MS, HOUR_MS, shiftDay, wallClock } from './days';
+import { DAY_MS, dayRange, HOUR_MS, wallClock } from './days';
 
 const MAX_WAKING_MS = HOUR_MS;
 const EVENING_MS = 18 * HOUR_MS;
 const NOON_MS = 12 * HOUR_MS;
+const WESTMOST_MINUTES = -12 * 60;
+const EASTMOST_MINUTES = 14 * 60;
+
+const isOverADay = ({ startMs, endMs }) => endMs - startMs > DAY_MS;
+
+/** The date that sleep from this instant counts toward: from 18:00, the next one. */
+const nightAt = (atMs, offsetMinutes) => wallClock(atMs + DAY_MS - EVENING_MS, offsetMinutes).date;
 
 /**
  * Joins intervals at most an hour apart, counting time that several of them cover once. One longer
@@ -10,8 +17,9 @@ const NOON_MS = 12 * HOUR_MS;
  */
 function stretchesOf(intervals) {
 	const stretches = [];
-	for (const { startMs, endMs, offsetMinutes } of intervals) {
-		if (endMs - startMs > DAY_MS) continue;
+	for (const interval of intervals) {
+		if (isOverADay(interval)) continue;
+		const { startMs, endMs, offsetMinutes } = interval;
 		const last = stretches.at(-1);
 		if (last && startMs - last.endMs <= MAX_WAKING_MS) {
 			last.asleepMs += Math.max(0, endMs - Math.max(startMs, last.endMs));
@@ -31,16 +39,29 @@ function stretchesOf(intervals) {
 export function sleepHoursByNight(intervals) {
 	const nights = new Map();
 	for (const { startMs, offsetMinutes, asleepMs } of stretchesOf(intervals)) {
-		const { date, timeOfDayMs } = wallClock(startMs, offsetMinutes);
+		const { timeOfDayMs } = wallClock(startMs, offsetMinutes);
 		if (asleepMs <= 0 || (timeOfDayMs >= NOON_MS && timeOfDayMs < EVENING_MS)) continue;
-		const night = timeOfDayMs >= EVENING_MS ? shiftDay(date, 1) : date;
+		const night = nightAt(startMs, offsetMinutes);
 		nights.set(night, (nights.get(night) ?? 0) + asleepMs);
 	}
 	return new Map([...nights].map(([night, asleepMs]) => [night, asleepMs / HOUR_MS]));
 }
 
-/** The nights whose total can change when this interval comes or goes, since it may join stretches. */
-export function nightsNear({ startMs, offsetMinutes }) {
-	const { date } = wallClock(startMs, offsetMinutes);
-	return [-1, 0, 1, 2].map((days) => shiftDay(date, days));
+/** The nights on which a chain begins: a stretch that runs for more than a day. */
+export function chainedNights(intervals) {
+	return stretchesOf(intervals)
+		.filter(isOverADay)
+		.map(({ startMs, offsetMinutes }) => nightAt(startMs, offsetMinutes));
+}
+
+/**
+ * The nights whose total can change when this interval comes or goes, since it may join stretches
+ * from any zone. A chain that reaches it can begin further back: see `chainedNights`.
+ */
+export function nightsNear(interval) {
+	if (isOverADay(interval)) return [];
+	return dayRange(
+		nightAt(interval.startMs - MAX_WAKING_MS - DAY_MS, WESTMOST_MINUTES),
+		nightAt(interval.endMs + MAX_WAKING_MS, EASTMOST_MINUTES)
+	);
 }

@@ -14,18 +14,26 @@ import { assessDay, summaryOf } from '@/lib/recovery/assess';
 import { factsOfDay } from '@/lib/recovery/facts';
 import { BASELINE_DAYS } from '@/lib/recovery/score';
 import { originsOf, rankOrigins, SOURCE_CHOICE_DAYS } from '@/lib/recovery/source';
-import { sleepHoursByNight } from '@/lib/sleep';
+import { chainedNights, sleepHoursByNight } from '@/lib/sleep';
 
-/** Covers any zone's offset, and a stretch of sleep that began the evening before. */
+/** Covers any zone's offset, and enough of a chain of sleep records to show that it is one. */
 const SLEEP_MARGIN_DAYS = 3;
 
-/** `[date, facts]` for each of the sorted `dates`, from the stored readings, sleep and log. */
-async function gatherFacts(sql, dates) {
-	const readings = groupBy(await listScoreInputs(sql, dates), ({ date }) => date);
-	const typed = await typedSleepByDate(sql, dates);
+const sortedDays = (dates) => [...new Set(dates)].sort();
+
+/** The sleep that the sorted `dates` depend on. A chain can run any distance, so near one it is all. */
+async function readSleepAround(sql, dates) {
 	const fromMs = Date.parse(shiftDay(dates[0], -SLEEP_MARGIN_DAYS));
 	const toMs = Date.parse(shiftDay(dates.at(-1), SLEEP_MARGIN_DAYS));
-	const synced = sleepHoursByNight(await listSleepIntervals(sql, fromMs, toMs));
+	const nearby = await listSleepIntervals(sql, fromMs, toMs);
+	return chainedNights(nearby).length === 0 ? nearby : listSleepIntervals(sql);
+}
+
+/** `[date, facts]` for each of `dates`, from their `sleep` and the stored readings and log. */
+async function gatherFacts(sql, dates, sleep) {
+	const readings = groupBy(await listScoreInputs(sql, dates), ({ date }) => date);
+	const typed = await typedSleepByDate(sql, dates);
+	const synced = sleepHoursByNight(sleep);
 	return dates.map((date) => [
 		date,
 		factsOfDay(readings.get(date) ?? [], {
@@ -65,13 +73,14 @@ async function followSource(sql, { chosenOrigin, followedOrigin }) {
  * the transaction that changed a reading, a night or typed sleep.
  */
 export async function refreshDays(sql, changedDates) {
-	const dates = [...new Set(changedDates)].sort();
-	if (dates.length === 0) return;
+	if (changedDates.length === 0) return;
+	const sleep = await readSleepAround(sql, sortedDays(changedDates));
+	const dates = sortedDays([...changedDates, ...chainedNights(sleep)]);
 	const affected = [
 		...new Set(dates.flatMap((date) => dayRange(date, shiftDay(date, BASELINE_DAYS)))),
 	];
 	const stored = await factsByDate(sql, shiftDay(dates[0], -BASELINE_DAYS), affected.at(-1));
-	const facts = new Map([...stored, ...(await gatherFacts(sql, dates))]);
+	const facts = new Map([...stored, ...(await gatherFacts(sql, dates, sleep))]);
 	const source = await readHrvSource(sql);
 	await storeSummaries(sql, affected, facts, source.followedOrigin);
 	await followSource(sql, source);

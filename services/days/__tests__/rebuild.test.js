@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { removeContextEntry } from '@/db/context-entries';
 import { listReadings } from '@/db/measurements';
-import { FIRST_DAY, LAST_DAY } from '@/lib/days';
+import { FIRST_DAY, HOUR_MS, LAST_DAY } from '@/lib/days';
 import { deleteReading } from '@/services/readings/stored-reading';
 import { createTestApp } from '@/test/app';
 import {
@@ -81,6 +81,45 @@ test('any sequence of changes leaves the summaries as a full rebuild makes them'
 			await app.db.close();
 		}),
 		{ numRuns: 60 }
+	);
+});
+
+// Each slot is 20 hours after the last, so that neighbours of 19 hours or more form one stretch.
+const slot = fc.nat(13);
+const link = fc.record({
+	slot,
+	hours: fc.constantFrom(2, 19, 19, 20, 24, 24),
+	offsetMinutes: fc.constantFrom(-720, 0, 0, 840),
+});
+const addLinks = (app, links, removedSlots = []) =>
+	addSamples(
+		app,
+		links.map(({ slot: index, hours, offsetMinutes }) => {
+			const night = sampleAt(app, 'sleep_asleep', daysAgo(14), '22:00', null, { offsetMinutes });
+			const start = night.start + index * 20 * HOUR_MS;
+			return { ...night, externalId: `link ${index}`, start, end: start + hours * HOUR_MS };
+		}),
+		removedSlots.map((index) => `link ${index}`)
+	);
+
+test('sleep records chained for days are summed as a full rebuild sums them', async () => {
+	const change = fc.oneof(
+		step('add', link, (app, one) => addLinks(app, [one])),
+		step('remove', slot, (app, index) => addLinks(app, [], [index])),
+		step('save', fc.record({ date, rmssdMs: value }), addReading)
+	);
+	const start = fc.uniqueArray(link, { selector: (one) => one.slot, minLength: 10 });
+	await fc.assert(
+		fc.asyncProperty(start, fc.array(change, { minLength: 4 }), async (links, changes) => {
+			const app = await createTestApp({ premium: true });
+			await addLinks(app, links);
+			for (const { run } of changes) {
+				await run(app);
+				await expectSummariesFresh(app);
+			}
+			await app.db.close();
+		}),
+		{ numRuns: 30 }
 	);
 });
 
