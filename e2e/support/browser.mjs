@@ -19,7 +19,7 @@ function findChromium() {
 }
 
 /** A zone in which it is now about `hour` o'clock, so that a test can take a morning reading. */
-export function zoneAtHour(hour) {
+function zoneAtHour(hour) {
 	const east = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
 	return `Etc/GMT${east > 0 ? '-' : '+'}${Math.abs(east)}`;
 }

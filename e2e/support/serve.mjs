@@ -1,4 +1,4 @@
-// A static server for the exported web build, on this machine only.
+// A plain static server for the exported web build, on this machine only. It has no rewrite rules.
 import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -10,21 +10,23 @@ const TYPES = {
 	'.wasm': 'application/wasm',
 };
 
-/** Serves `folder`, with its index.html for every path that is not a file. Resolves to `{ url, close }`. */
-export async function serve(folder) {
-	const server = createServer((request, response) => {
-		const asked = path.join(
-			folder,
-			path.posix.normalize(decodeURIComponent(request.url.split('?')[0]))
-		);
-		const file = statSync(asked, { throwIfNoEntry: false })?.isFile()
-			? asked
-			: path.join(folder, 'index.html');
-		response.writeHead(200, {
-			'content-type': TYPES[path.extname(file)] ?? 'application/octet-stream',
-		});
-		createReadStream(file).pipe(response);
+function answer(folder, request, response) {
+	const { pathname, search } = new URL(request.url, 'http://127.0.0.1');
+	const asked = path.join(folder, path.posix.normalize(decodeURIComponent(pathname)));
+	const file = pathname.endsWith('/') ? path.join(asked, 'index.html') : asked;
+	const found = statSync(file, { throwIfNoEntry: false });
+	if (!found) return response.writeHead(404).end('Not found');
+	if (found.isDirectory())
+		return response.writeHead(301, { location: `${pathname}/${search}` }).end();
+	response.writeHead(200, {
+		'content-type': TYPES[path.extname(file)] ?? 'application/octet-stream',
 	});
+	createReadStream(file).pipe(response);
+}
+
+/** Serves the files in `folder` as `python3 -m http.server` does. Resolves to `{ url, close }`. */
+export async function serve(folder) {
+	const server = createServer((request, response) => answer(folder, request, response));
 	await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
 	return {
 		url: `http://127.0.0.1:${server.address().port}`,
