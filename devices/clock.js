@@ -1,4 +1,4 @@
-/** The device's time and zone. */
+/** The browser's time and zone. Phones get clock.native.js. */
 export const clock = {
 	now: () => Date.now(),
 	offsetMinutesAt: (atMs) => 0 - new Date(atMs).getTimezoneOffset(),
