@@ -3,6 +3,7 @@ import { createLocalHealthSource } from '@/devices/health/local';
 import { createLocalReminders } from '@/devices/reminders/local';
 import { createLocalSharing } from '@/devices/sharing/local';
 import { MINUTE_MS } from '@/lib/days';
+import { zoneOffsetMinutes } from '@/lib/time-zone';
 import { openMemoryApp } from '@/scripts/node/app';
 import { openMemoryDatabase } from '@/scripts/node/sqlite';
 
@@ -10,20 +11,13 @@ import { openMemoryDatabase } from '@/scripts/node/sqlite';
 export const TODAY = '2026-06-17';
 
 /** A clock that starts at `now` in the named `zone`, runs on from there, and can be moved. */
-export function createTestClock(now = `${TODAY}T08:00:00Z`, zone = 'UTC') {
-	let aheadMs, formatter;
+function createTestClock(now = `${TODAY}T08:00:00Z`, zone = 'UTC') {
+	let aheadMs, zoneName;
 	const clock = {
 		now: () => Date.now() + aheadMs,
-		offsetMinutesAt(atMs) {
-			const [, sign, hours = 0, minutes = 0] = formatter
-				.format(atMs)
-				.match(/GMT(?:([+-])(\d+):(\d+))?/);
-			return (sign === '-' ? -1 : 1) * (60 * hours + Number(minutes));
-		},
+		offsetMinutesAt: (atMs) => zoneOffsetMinutes(zoneName, atMs),
 		set: (time) => void (aheadMs = new Date(time).getTime() - Date.now()),
-		setZone(timeZone) {
-			formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
-		},
+		setZone: (name) => void (zoneName = name),
 		/** The instant at which the zone's clocks show `time` (HH:mm or HH:mm:ss) on `date`. */
 		at(date, time) {
 			const wallMs = Date.parse(`${date}T${time}Z`);

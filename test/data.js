@@ -1,5 +1,6 @@
 // Puts data into a test app through the same storage code that the app uses.
 import { upsertContextEntries } from '@/db/context-entries';
+import { listReadings } from '@/db/measurements';
 import { listSummaries } from '@/db/summaries';
 import { FIRST_DAY, LAST_DAY, shiftDay } from '@/lib/days';
 import { rebuildAllDays, refreshDays } from '@/services/days/refresh-days';
@@ -89,6 +90,8 @@ export function addEntries(app, entries) {
 		);
 	});
 }
+
+export const allReadings = (app) => app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY));
 
 export const allSummaries = (app) => app.db.read((sql) => listSummaries(sql, FIRST_DAY, LAST_DAY));
 

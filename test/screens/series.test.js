@@ -1,11 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
-import { listReadings } from '@/db/measurements';
 import { createLocalCamera } from '@/devices/camera/local';
-import { FIRST_DAY, LAST_DAY, MINUTE_MS } from '@/lib/days';
+import { MINUTE_MS } from '@/lib/days';
+import { allReadings } from '../data';
 import { createScreenApp, goTo, press, settle, show } from '../screens';
 
 const pulseOf = (heartRateBpm) => ({ pulse: { heartRateBpm, rmssdMs: 10 } });
-const saved = (app) => app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY));
 const see = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 /** Opens a series whose camera plays a whole reading in under a second. */
@@ -29,7 +28,7 @@ async function leaveFor(app, ms) {
 
 /** Waits in view until the timer, `ms` from the end of the first reading, has run out. */
 async function waitOut(app, ms) {
-	const [first] = await saved(app);
+	const [first] = await allReadings(app);
 	app.clock.set(first.endedAt + ms - 200);
 	await settle(500);
 }
@@ -46,7 +45,7 @@ it('guides a breathing break by its timer, to a summary and a trend', async () =
 	await waitOut(app, 3 * MINUTE_MS);
 	await finishStep();
 	see(/^Your heart rate was 1[345] bpm lower 3 min/);
-	const [first, second] = await saved(app);
+	const [first, second] = await allReadings(app);
 	expect(first).toMatchObject({ kind: 'hr_only', seriesKind: 'breathing', seriesStep: 0 });
 	expect(second).toMatchObject({ kind: 'hr_only', seriesId: first.seriesId, seriesStep: 1 });
 
@@ -82,10 +81,10 @@ it('retakes a discarded step, and holds one that could not be saved', async () =
 	app.faults.failWrite({ skip: 2 });
 	await finishStep();
 	see(/disk I\/O error/);
-	expect(await saved(app)).toEqual([]);
+	expect(await allReadings(app)).toEqual([]);
 	await press('Save again');
 	see('Step 2 of 2: After');
-	expect(await saved(app)).toHaveLength(1);
+	expect(await allReadings(app)).toHaveLength(1);
 });
 
 it('keeps the readings of a series that is left, and continues it', async () => {
@@ -99,7 +98,7 @@ it('keeps the readings of a series that is left, and continues it', async () => 
 	see(/^(10:00|9:5\d)$/);
 	await press('Measure early');
 	await finishStep();
-	const [first, second] = await saved(app);
+	const [first, second] = await allReadings(app);
 	expect(second).toMatchObject({ seriesId: first.seriesId, seriesStep: 1 });
 });
 
@@ -109,7 +108,7 @@ it('saves the step under way at a lapse, and asks for Premium before the next', 
 	expect(app.camera.sessions.open).toBe(1);
 	await act(() => app.settings.update({ isPremium: false }));
 	await finishStep();
-	expect(await saved(app)).toHaveLength(1);
+	expect(await allReadings(app)).toHaveLength(1);
 	await press(/^(Measure early|Start reading)$/);
 	expect(screen).toHavePathname('/paywall');
 	expect(app.camera.sessions.opened).toBe(1);

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { removeContextEntry } from '@/db/context-entries';
-import { listReadings } from '@/db/measurements';
-import { FIRST_DAY, HOUR_MS, LAST_DAY } from '@/lib/days';
+import { HOUR_MS } from '@/lib/days';
 import { deleteReading } from '@/services/readings/stored-reading';
 import { createTestApp } from '@/test/app';
 import {
 	addEntries,
 	addReading,
 	addSamples,
+	allReadings,
 	allSummaries,
 	daysAgo,
 	expectSummariesFresh,
@@ -63,7 +63,7 @@ const steps = fc.oneof(
 		})
 	),
 	step('delete a reading', fc.nat(), async (app, index) => {
-		const readings = await app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY));
+		const readings = await allReadings(app);
 		await deleteReading(app, readings[index % readings.length]?.id ?? 'none');
 	}),
 	step('follow', fc.option(origin), chooseHrvSource),

@@ -1,9 +1,9 @@
-import { listReadings } from '@/db/measurements';
-import { FIRST_DAY, LAST_DAY, shiftDay } from '@/lib/days';
+import { shiftDay } from '@/lib/days';
 import { createTestApp, TODAY } from '@/test/app';
 import {
 	addReading,
 	addSamples,
+	allReadings,
 	allSummaries,
 	daysAgo,
 	expectSummariesFresh,
@@ -62,10 +62,7 @@ test('travel moves no past reading or night, even when the store sends them agai
 	]);
 	await addSamples(app, samples);
 	await addReading(app, { rmssdMs: 52 });
-	const contents = async () => [
-		await app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY)),
-		await allSummaries(app),
-	];
+	const contents = async () => [await allReadings(app), await allSummaries(app)];
 	const before = await contents();
 
 	app.clock.setZone('America/Los_Angeles');
