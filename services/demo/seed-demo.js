@@ -1,5 +1,5 @@
-import { upsertContextEntries } from '@/db/context-entries';
-import { readSyncState, updateSyncState } from '@/db/sync-state';
+import { firstEntryDate, upsertContextEntries } from '@/db/context-entries';
+import { updateSyncState } from '@/db/sync-state';
 import { todayOf } from '@/lib/clock';
 import { DAY_MS, dayFromNumber, dayNumber, HOUR_MS, MINUTE_MS } from '@/lib/days';
 import { habitsOn, nightOf } from '@/lib/demo/person';
@@ -22,14 +22,15 @@ async function measureOn(app, day) {
 	const startedAt = localMs - app.clock.offsetMinutesAt(localMs) * MINUTE_MS;
 	const draft = draftReading(app, kind, result, { startedAt, endedAt: startedAt + durationMs });
 	await saveReading(app, {
-		draft,
+		draft: { ...draft, id: `demo-${day}` },
 		labels: kind === 'hr_only' ? { situation: 'resting' } : { tags: ['caffeine'] },
 	});
 }
 
 /** Gives an empty demo database its log and camera readings, and connects the watch that fills the rest. */
 export async function seedDemo(app, days) {
-	if ((await app.db.read(readSyncState)).permission !== 'unknown') return;
+	// The log is written last, so a start that was cut short is finished by the next.
+	if ((await app.db.read(firstEntryDate)) !== null) return;
 	const today = dayNumber(todayOf(app.clock));
 	const past = Array.from({ length: days }, (_, index) => today - 1 - index);
 	for (const day of past.slice(0, DAYS_WITH_CAMERA)) await measureOn(app, day);
