@@ -5,6 +5,7 @@ import { todayOf } from '@/lib/clock';
 import { shiftDay } from '@/lib/days';
 import { assessDay } from '@/lib/recovery/assess';
 import { BASELINE_DAYS } from '@/lib/recovery/score';
+import { firstVisibleDay } from '@/services/tier';
 
 /** The day's assessment (see assessDay), with the `reading` behind today's HRV and resting rate. */
 export async function explainDay(sql, date) {
@@ -17,4 +18,13 @@ export async function explainDay(sql, date) {
 	return { ...day, hrv: await withReading(day.hrv), restingHr: await withReading(day.restingHr) };
 }
 
-export const explainToday = (app) => app.db.read((sql) => explainDay(sql, todayOf(app.clock)));
+/** Today's explanation. `hrv.prior` holds the mornings that the tier may see; `lockedMornings` counts the rest. */
+export async function explainToday(app) {
+	const day = await app.db.read((sql) => explainDay(sql, todayOf(app.clock)));
+	const prior = day.hrv.prior.filter(({ date }) => date >= firstVisibleDay(app));
+	return {
+		...day,
+		hrv: { ...day.hrv, prior },
+		lockedMornings: day.hrv.prior.length - prior.length,
+	};
+}
