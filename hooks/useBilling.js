@@ -12,7 +12,7 @@ export function useBilling() {
 	const { isSandbox, storeName, manageUrl } = useApp().billing;
 	const isPremium = useIsPremium();
 	const known = useEntitlement((state) => state.entitlement);
-	const [lastAction, setLastAction] = useState('buy');
+	const [last, setLast] = useState({ action: 'buy', isPremium });
 
 	const options = {
 		inlineError: true,
@@ -25,7 +25,7 @@ export function useBilling() {
 	};
 
 	function start(action, input) {
-		setLastAction(action);
+		setLast({ action, isPremium });
 		writes[action].run(input);
 	}
 
@@ -36,8 +36,9 @@ export function useBilling() {
 		entitlement: known?.isPremium === isPremium ? known : null,
 		isBuying: writes.buy.isPending,
 		isRestoring: writes.restore.isPending,
-		status: writes[lastAction].data?.status ?? null,
-		error: writes[lastAction].error,
+		status: writes[last.action].data?.status ?? null,
+		// A change of tier shows that the store has answered since.
+		error: last.isPremium === isPremium ? writes[last.action].error : null,
 		buy: (planId) => start('buy', planId),
 		restore: () => start('restore'),
 		manage: manageUrl ? () => start('manage') : null,
