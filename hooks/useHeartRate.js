@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { shownDaySchema } from '@/schemas/heart-rate';
+import { daySchema } from '@/schemas/day';
 import { readHeartRateDay, readSituationTrends } from '@/services/heart-rate/read-heart-rate';
 import { useToday } from '@/stores/today';
 import { useRead } from './useRead';
@@ -14,7 +14,7 @@ export const useSituationTrends = (days) => useRead(readSituationTrends, days, S
 /** The day in the route's `date` param. Anything but a past day means today, and follows midnight. */
 export function useShownDay() {
 	const today = useToday();
-	const { data: asked } = shownDaySchema.safeParse(useLocalSearchParams().date);
+	const { data: asked } = daySchema.safeParse(useLocalSearchParams().date);
 	const date = asked && asked < today ? asked : today;
 	const setDate = (day) => router.setParams({ date: day < today ? day : undefined });
 	return { date, today, setDate };

@@ -20,20 +20,27 @@ export function matchTag(text, knownTags) {
 	return knownTags.find((tag) => tagKey(tagLabel(tag)) === tagKey(text)) ?? text;
 }
 
+/** Whether `activities` hold `tag` in any spelling. */
+export const hasTag = (activities, tag) =>
+	activities.some((activity) => tagKey(activity.tag) === tagKey(tag));
+
 /** `activities` with `tag` added. One that is there in any spelling keeps its intensity. */
 export function withTag(activities, tag) {
-	const isThere = activities.some((activity) => tagKey(activity.tag) === tagKey(tag));
-	return isThere ? activities : [...activities, { tag, intensity: null }];
+	return hasTag(activities, tag) ? activities : [...activities, { tag, intensity: null }];
 }
 
 /** Hours from "7.5", "7,5", "7:30", "7.5 h" or "7 h 30 min". Null when blank, NaN when unreadable. */
 export function parseHours(typed) {
-	const text = typed.trim().toLowerCase();
+	const text = typed
+		.normalize('NFKC')
+		.trim()
+		.toLowerCase()
+		.replace(/h(?:ou)?rs?/, 'h')
+		.replace(/min(?:ute)?s?/, 'm');
 	if (text === '') return null;
-	const clock =
-		text.match(/^(\d+):([0-5]\d)\s*h?$/) ?? text.match(/^(\d+)\s*h\s*([0-5]?\d)\s*(?:m|min)?$/);
+	const clock = text.match(/^(\d+):([0-5]\d)\s*h?$/) ?? text.match(/^(\d+)\s*h\s*([0-5]?\d)\s*m?$/);
 	if (clock) return Number(clock[1]) + Number(clock[2]) / 60;
-	const decimal = text.match(/^(-?(?:\d+[.,]?\d*|[.,]\d+))\s*(?:h|hrs?|hours?)?$/);
+	const decimal = text.match(/^(-?(?:\d+[.,]?\d*|[.,]\d+))\s*h?$/);
 	return decimal ? Number(decimal[1].replace(',', '.')) : NaN;
 }
 

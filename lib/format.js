@@ -26,12 +26,14 @@ export function formatTime(timeOfDayMs, clockFormat) {
 
 /**
  * "7.5 h", or "7 h 30 min" for the 'hours_minutes' format. It rounds down, so that a night just
- * short of a threshold never reads as having met it.
+ * short of a threshold never reads as having met it. Hours such as 7.25 read as they were typed.
  */
 export function formatSleep(hours, sleepFormat) {
 	if (hours == null) return MISSING;
 	const minutes = Math.floor(hours * 60 + 1e-6);
-	if (sleepFormat !== 'hours_minutes') return `${Math.floor(minutes / 6) / 10} h`;
+	if (sleepFormat !== 'hours_minutes') {
+		return `${Number(hours.toFixed(2)) === hours ? hours : Math.floor(minutes / 6) / 10} h`;
+	}
 	return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { hoursAsText, parseHours, tagKey, withTag } from '@/lib/context-log';
 import { SHORT_SLEEP } from '@/lib/impact/factors';
+import { daySchema } from './day';
 import { noteSchema } from './reading';
 
 const MAX_SLEEP_HOURS = 16;
 const MAX_TAG_LENGTH = 30;
 const SLEEP_RANGE = `Sleep must be between 0 and ${MAX_SLEEP_HOURS} hours.`;
-
-export const logDateSchema = z.iso.date('That is not a date.');
 
 const level = (highest, name) => {
 	const message = `${name} must be a whole number from 1 to ${highest}.`;
@@ -43,7 +42,7 @@ const activityFields = {
 
 /** `sleepHours` is what the user typed; null leaves the night to synced sleep. */
 export const contextEntrySchema = z.object({
-	date: logDateSchema,
+	date: daySchema,
 	...sleepFields,
 	...activityFields,
 	note: noteSchema.default(''),

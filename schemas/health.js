@@ -6,7 +6,7 @@ export const SAMPLE_TYPES = ['hrv_sdnn', 'hrv_rmssd', 'resting_hr', 'sleep_aslee
  * One value from a health store. Samples that share an `externalId` (the series in one heart-rate
  * record, the stages of one night) arrive in the same page and replace all stored under that id.
  */
-export const healthSampleSchema = z.object({
+const healthSampleSchema = z.object({
 	externalId: z.string().min(1),
 	type: z.enum(SAMPLE_TYPES),
 	/** Epoch milliseconds. */

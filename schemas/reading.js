@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SITUATION_LABELS } from '@/constants/tags';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 export const noteSchema = z
 	.string()

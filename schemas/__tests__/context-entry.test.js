@@ -10,6 +10,9 @@ test.each([
 	['7,5', 7.5],
 	[' 7:30 ', 7.5],
 	['7 h 30 min', 7.5],
+	['7 hours 30 minutes', 7.5],
+	['7hrs 30mins', 7.5],
+	['７．５', 7.5],
 	['7.5h', 7.5],
 	['0', 0],
 	['16:00', 16],
@@ -40,8 +43,8 @@ test('a tag left in its field is kept', () => {
 	]);
 });
 
-test('a date must exist', () => {
-	expect(contextEntrySchema.safeParse({ date: '2026-02-30' }).success).toBe(false);
+test.each(['2026-02-30', '0000-01-01'])('%s is refused as a date', (date) => {
+	expect(contextEntrySchema.safeParse({ date }).success).toBe(false);
 });
 
 test('stored hours come back unchanged through the form', () => {

@@ -4,7 +4,7 @@ import { insertCustomTags, listCustomTags, removeUnusedTags } from '@/db/custom-
 import { todayOf } from '@/lib/clock';
 import { isBlank, matchTag } from '@/lib/context-log';
 import { AppError } from '@/lib/errors';
-import { logDateSchema } from '@/schemas/context-entry';
+import { daySchema } from '@/schemas/day';
 import { parseInput } from '@/schemas/parse';
 import { requireVisibleDay } from '@/services/tier';
 
@@ -17,7 +17,7 @@ export const BLANK_ENTRY = {
 };
 
 export function requireLoggableDay(app, date) {
-	if (parseInput(logDateSchema, date) > todayOf(app.clock)) {
+	if (parseInput(daySchema, date) > todayOf(app.clock)) {
 		throw new AppError('invalid_input', 'A day in the future cannot be logged.');
 	}
 	requireVisibleDay(app, date);

@@ -4,7 +4,8 @@ import { listReadings } from '@/db/measurements';
 import { listSummaries } from '@/db/summaries';
 import { figuresOfRate, poolFigures } from '@/lib/heart-rate/figures';
 import { needsCheck } from '@/lib/readings';
-import { rangeDaysSchema, shownDaySchema } from '@/schemas/heart-rate';
+import { daySchema } from '@/schemas/day';
+import { rangeDaysSchema } from '@/schemas/heart-rate';
 import { parseInput } from '@/schemas/parse';
 import { requireRange, requireVisibleDay } from '@/services/tier';
 
@@ -13,7 +14,7 @@ import { requireRange, requireVisibleDay } from '@/services/tier';
  * readings that need no check with the wearable's samples, and is null when there are neither.
  */
 export async function readHeartRateDay(app, date) {
-	requireVisibleDay(app, parseInput(shownDaySchema, date));
+	requireVisibleDay(app, parseInput(daySchema, date));
 	const { stored, hours, summaries } = await app.db.read(async (sql) => ({
 		stored: await listReadings(sql, date, date),
 		hours: await listWearableHours(sql, date),

@@ -12,6 +12,7 @@ import { addActivities } from '../add-activities';
 import { readLogGaps, saveCheckIn } from '../check-in';
 import { deleteContextEntry, readLogDay, saveContextEntry } from '../entries';
 import { readCustomTags } from '../tags';
+import { readUnloggedTags } from '../unlogged-tags';
 
 const entryOn = async (app, date) => (await readLogDay(app, date)).entry;
 const doing = (...tags) => tags.map((tag) => ({ tag, intensity: null }));
@@ -130,4 +131,11 @@ test('missed days start at the first entry, and sleep alone leaves a day missed'
 		needsYesterday: false,
 		missedDays: [daysAgo(2), daysAgo(4)],
 	});
+});
+
+test("a reading's tag that the log holds in another spelling is not offered again", async () => {
+	const app = await createTestApp();
+	await saveContextEntry(app, { date: TODAY, activities: doing('sauna') });
+	const tags = ['Sauna', 'caffeine'];
+	expect(await readUnloggedTags(app, { date: TODAY, tags })).toEqual(['caffeine']);
 });

@@ -71,7 +71,7 @@ describe('a day', () => {
 			restingBpm: null,
 		});
 		await expect(readHeartRateDay(app, daysAgo(7))).rejects.toMatchObject(LOCKED);
-		await expect(readHeartRateDay(app, '2026-06-31')).rejects.toThrow('not a day');
+		await expect(readHeartRateDay(app, '2026-06-31')).rejects.toThrow('not a date');
 		await app.settings.update({ isPremium: true });
 		expect((await readHeartRateDay(app, daysAgo(400))).readings).toEqual([]);
 	});
