@@ -10,6 +10,8 @@ const ROUNDING_ERROR = 1e-9;
 export const isBelow = (value, limit) =>
 	value != null && limit != null && value < limit - ROUNDING_ERROR;
 
+export const isBelowUsualRange = (day) => isBelow(day.morningHrvMs, day.baselineLowMs);
+
 /**
  * The last `INSIGHT_DAYS` days, today first, each as its summary plus the `tags` logged on it.
  * A day without data has only its `date` and no tags, so a gap ends a streak.

@@ -1,8 +1,8 @@
-import { hrvAgainstBaseline, isBelow } from './facts';
+import { SHORT_SLEEP_HOURS } from '@/lib/impact/factors';
+import { hrvAgainstBaseline, isBelow, isBelowUsualRange } from './facts';
 
 const LOW_HRV_DAYS = 3;
 const RAISED_RESTING_BPM = 5;
-const SHORT_SLEEP_HOURS = 6;
 
 const BAND_ADVICE = {
 	low: ['Make today a rest day', 'Keep to gentle movement, and aim for an early night.'],
@@ -41,7 +41,8 @@ export function shortSleep([today, yesterday], describeSleep) {
 export function effortForToday(days) {
 	const { recoveryScore, band } = days[0];
 	if (recoveryScore == null) return null;
-	const needsRest = band !== 'low' && (lowHrvStreak(days) || raisedRestingRate(days));
+	const needsRest =
+		band !== 'low' && (isBelowUsualRange(days[0]) || lowHrvStreak(days) || raisedRestingRate(days));
 	const [title, advice] = BAND_ADVICE[needsRest ? 'moderate' : band];
 	const score = `Your Recovery Score is ${recoveryScore} (${band})`;
 	return {

@@ -1,4 +1,4 @@
-import { hrvAgainstBaseline, isBelow } from './facts';
+import { hrvAgainstBaseline, isBelow, isBelowUsualRange } from './facts';
 
 const STRESSFUL_DAYS = 3;
 
@@ -17,7 +17,7 @@ export function dailyStress([today]) {
 		};
 	}
 	const reading = `Your HRV this morning is ${hrvAgainstBaseline(today)}`;
-	if (isBelow(today.morningHrvMs, today.baselineLowMs)) {
+	if (isBelowUsualRange(today)) {
 		return {
 			title: 'Go easy on yourself today',
 			body: `${reading}, below your usual range. That often goes with stress or tiredness. Try five minutes of slow breathing, and leave room for breaks.`,

@@ -117,6 +117,11 @@ describe('effort for today', () => {
 		};
 		expect(find([today]).title).toBe('Keep the effort easy');
 	});
+
+	test('does not urge training beside "Go easy on yourself today"', () => {
+		const today = { ...hrv(44.9), recoveryScore: 62, band: 'good' };
+		expect(find([today]).title).toBe('Keep the effort easy');
+	});
 });
 
 describe('stress logged on 3 of 7 days', () => {
