@@ -17,12 +17,17 @@ async function findLens() {
 	return litLenses.find(isPlainWide) ?? litLenses[0];
 }
 
+/** Android may pause the app for a request that is already granted, and each return starts a sync. */
+async function isAllowed() {
+	if ((await Camera.getCameraPermissionsAsync()).granted) return true;
+	return (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
 /** The phone's camera. docs/measuring.md describes the interface. */
 export const camera = {
 	async requestAccess() {
 		const lens = await findLens();
-		const { granted } = await Camera.requestCameraPermissionsAsync();
-		if (!granted) throw cameraError('camera_denied');
+		if (!(await isAllowed())) throw cameraError('camera_denied');
 		return lens;
 	},
 	Session: PhoneSession,

@@ -15,7 +15,9 @@ jest.mock('react-native-vision-camera-worklets', () => ({
 	provider: require('./fake-phone').workletProvider,
 }));
 jest.mock('react-native-worklets', () => ({ scheduleOnRN: (run, value) => run(value) }));
-jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-camera', () => ({
+	Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
 
 const emit = (event, detail) => act(async () => phone.emit(event, detail));
 
@@ -48,7 +50,8 @@ function onPlatform(os) {
 	beforeEach(() => {
 		jest.replaceProperty(Platform, 'OS', os);
 		phone.reset();
-		Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+		Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: false });
+		Camera.requestCameraPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
 	});
 }
 
@@ -77,6 +80,12 @@ describe.each(['ios', 'android'])('the camera on %s', (os) => {
 		phone.lenses = [fakeLens(lens)];
 		Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 		await expect(camera.requestAccess()).rejects.toMatchObject({ name: 'AppError', code });
+	});
+
+	it('does not ask again for a permission that it has', async () => {
+		Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
+		expect(await camera.requestAccess()).toBe(phone.lenses[0]);
+		expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 	});
 
 	it('reads the byte order, row padding and clock of the platform', async () => {
