@@ -67,7 +67,10 @@ test('creates the channel before asking, and only on Android', async () => {
 });
 
 test('shows the reminder while the app is open', async () => {
-	expect(await phone.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+	expect(await phone.handler.handleNotification()).toMatchObject({
+		shouldShowBanner: true,
+		shouldPlaySound: true,
+	});
 });
 
 test('reports the tap that started the app once, then each later day', () => {
