@@ -1,5 +1,5 @@
 /** The built-in activity tags, in display order. The user's own tags are stored as their text. */
-export const TAG_LABELS = {
+const TAG_LABELS = {
 	workout: 'Workout',
 	alcohol: 'Alcohol',
 	caffeine: 'Caffeine',

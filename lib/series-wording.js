@@ -7,7 +7,7 @@ export function formatTimer(ms) {
 }
 
 /** "1 min 5 s", "30 min" or "40 s". */
-export function formatElapsed(ms) {
+function formatElapsed(ms) {
 	const total = Math.round(ms / 1000);
 	const [minutes, seconds] = [Math.floor(total / 60), total % 60];
 	if (minutes === 0) return `${seconds} s`;

@@ -1,3 +1,4 @@
+import { isLogged } from '@/lib/context-log';
 import { dayRange } from '@/lib/days';
 import { SHORT_SLEEP } from './factors';
 
@@ -14,9 +15,7 @@ function heaviest(weightedKeys) {
 
 /** An entry's tags, or null when it does not make the day a logged one. */
 function readActivities(entry) {
-	if (!entry || (entry.activities.length === 0 && !entry.nothingToReport)) {
-		return { tags: null, intensities: null };
-	}
+	if (!entry || !isLogged(entry)) return { tags: null, intensities: null };
 	// Someone's own tag must not pass for the factor that is worked out from sleep hours.
 	const intensities = new Map(
 		entry.activities.map(({ tag, intensity }) => [
