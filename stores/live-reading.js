@@ -42,8 +42,10 @@ export function createLiveStore(kind, { onWave, onEnd }) {
 			const status = live.status();
 			if (status === before) return;
 
-			const isInView = ([timeMs]) => timeMs < frame.timeMs && timeMs >= frame.timeMs - WAVE_MS;
-			points = [...points.filter(isInView), [frame.timeMs, height]];
+			// Destructuring each point would make an iterator for it, 150 times a frame.
+			const isInView = (point) => point[0] < frame.timeMs && point[0] >= frame.timeMs - WAVE_MS;
+			points = points.filter(isInView);
+			points.push([frame.timeMs, height]);
 			onWave(points);
 
 			const shown = toShown(status);
