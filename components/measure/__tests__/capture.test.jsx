@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { simulatePulse } from '@/lib/pulse/simulate';
 import { readAllowances } from '@/services/tier';
-import { HEART_RATE, HRV, openMeasure, pass, press, savedReadings } from './measuring';
+import { allReadings } from '@/test/data';
+import { HEART_RATE, HRV, openMeasure, pass, press } from './measuring';
 
 const HINT = 'Keep finger still and cover the lens.';
 
@@ -42,7 +43,7 @@ it('acceptance 3: a moving finger is discarded with the hint and uses no quota',
 
 	expect(screen.getByText(HINT)).toBeOnTheScreen();
 	expect((await readAllowances(app)).hrv_hr).toBe(3);
-	expect(await savedReadings(app)).toEqual([]);
+	expect(await allReadings(app)).toEqual([]);
 	expectReleased(app);
 });
 

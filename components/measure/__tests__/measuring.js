@@ -1,8 +1,6 @@
 // Opens Measure among the app's real routes, with a local camera and fake timers.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { listReadings } from '@/db/measurements';
 import { createLocalCamera } from '@/devices/camera/local';
-import { FIRST_DAY, LAST_DAY } from '@/lib/days';
 import { createScreenApp, goTo, show } from '@/test/screens';
 
 export const HRV = 'HRV + heart rate';
@@ -33,8 +31,6 @@ export async function openMeasure({ camera, isPremium = false } = {}) {
 	await goTo('/measure');
 	return app;
 }
-
-export const savedReadings = (app) => app.db.read((sql) => listReadings(sql, FIRST_DAY, LAST_DAY));
 
 export const AGAIN = 'Save and measure again';
 /** Plays a whole reading within one frame's time. */

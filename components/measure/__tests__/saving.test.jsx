@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { listContextEntries } from '@/db/context-entries';
 import { readAllowances } from '@/services/tier';
+import { allReadings } from '@/test/data';
 import {
 	AGAIN,
 	finish,
@@ -10,7 +11,6 @@ import {
 	pass,
 	press,
 	saveAndRepeat,
-	savedReadings,
 	takeReading,
 } from './measuring';
 
@@ -40,7 +40,7 @@ it('acceptance 4: a reading saved with caffeine shows in History and on the Dash
 	const app = await takeReading(HRV);
 	await press('Caffeine');
 	await press('Save reading');
-	const [{ rmssdMs, tags }] = await savedReadings(app);
+	const [{ rmssdMs, tags }] = await allReadings(app);
 	expect(tags).toEqual(['caffeine']);
 	expect(Math.abs(rmssdMs - 20)).toBeLessThan(5);
 	const values = [new RegExp(`${Math.round(rmssdMs)} ms`), /62 bpm/];
@@ -77,7 +77,7 @@ it('keeps a reading that is under way when premium lapses', async () => {
 
 	await press(AGAIN);
 	await pass(20);
-	expect(await savedReadings(app)).toHaveLength(5);
+	expect(await allReadings(app)).toHaveLength(5);
 	expect(screen).toHavePathname('/paywall');
 	expect(app.camera.sessions.opened).toBe(5);
 });
@@ -102,7 +102,7 @@ it('saves once on a double tap', async () => {
 	fireEvent.press(button);
 	await pass(20);
 
-	const readings = await savedReadings(app);
+	const readings = await allReadings(app);
 	expect(readings).toHaveLength(1);
 	expect(screen).toHavePathnameWithParams(`/reading?id=${readings[0].id}`);
 	expect((await readAllowances(app)).hr_only).toBe(2);
@@ -120,11 +120,11 @@ it('shows a failed write and keeps the unsaved reading on screen', async () => {
 
 	expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 	expect(screen.getByText('62 bpm')).toBeOnTheScreen();
-	expect(await savedReadings(app)).toEqual([]);
+	expect(await allReadings(app)).toEqual([]);
 
 	await run('DROP TRIGGER refuse');
 	await press('Save reading');
-	expect(await savedReadings(app)).toMatchObject([{ note: 'Slept badly' }]);
+	expect(await allReadings(app)).toMatchObject([{ note: 'Slept badly' }]);
 });
 
 it('refuses a note that is too long, beside its field', async () => {
@@ -132,7 +132,7 @@ it('refuses a note that is too long, beside its field', async () => {
 	fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(501));
 	await press('Save reading');
 	expect(screen.getByText(/500 characters at most/)).toBeOnTheScreen();
-	expect(await savedReadings(app)).toEqual([]);
+	expect(await allReadings(app)).toEqual([]);
 });
 
 it('asks before closing an unsaved result, which has used its quota', async () => {
@@ -144,7 +144,7 @@ it('asks before closing an unsaved result, which has used its quota', async () =
 	fireEvent.press(screen.getByLabelText('Close'));
 	await press('Discard');
 	expect(screen).toHavePathname('/');
-	expect(await savedReadings(app)).toEqual([]);
+	expect(await allReadings(app)).toEqual([]);
 	expect((await readAllowances(app)).hrv_hr).toBe(2);
 });
 
