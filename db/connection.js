@@ -1,23 +1,19 @@
-import { AppError } from '@/lib/errors';
-import { createQueue } from '@/lib/queue';
 import { migrate } from './migrate';
+import { createTransactions } from './transactions';
 
 // A browser's SQLite has no shared memory, and keeps a write-ahead log only under an exclusive lock.
 // The 32 MB cache holds the index of a million heart-rate samples, which a sync writes all over.
+// Large pages, which only a new file takes, make for fewer writes. The log is cut after an import.
 const PRAGMAS = `
+	PRAGMA page_size = 16384;
 	PRAGMA locking_mode = EXCLUSIVE;
 	PRAGMA journal_mode = WAL;
+	PRAGMA journal_size_limit = 20000000;
 	PRAGMA busy_timeout = 5000;
 	PRAGMA cache_size = -32000;
 	PRAGMA foreign_keys = ON;
 	PRAGMA secure_delete = ON;
 `;
-
-function explain(error) {
-	const full = /disk is full|SQLITE_FULL|quota.*exceeded/i.test(error?.message);
-	const message = 'This device is out of storage. Free some space and try again.';
-	return full ? new AppError('disk_full', message, { cause: error }) : error;
-}
 
 /**
  * Wraps an expo-sqlite connection in the one queue that all database work goes through, and brings
@@ -25,39 +21,20 @@ function explain(error) {
  * for itself.
  */
 export async function createDatabase(connection) {
-	const guarded = (call) => call.catch((error) => Promise.reject(explain(error)));
-	const sql = {
-		exec: (source) => guarded(connection.execAsync(source)),
-		run: (source, params = []) => guarded(connection.runAsync(source, params)),
-		all: (source, params = []) => guarded(connection.getAllAsync(source, params)),
-		get: async (source, params) => (await sql.all(source, params))[0] ?? null,
-	};
+	const { sql, enqueue, transact, transactInSteps } = createTransactions(connection);
 	const listeners = new Set();
-	const queue = createQueue();
-	const enqueue = (task) => queue(() => task(sql));
-
-	async function transact(task) {
-		await sql.exec('BEGIN');
-		try {
-			const result = await task(sql);
-			await sql.exec('COMMIT');
-			return result;
-		} catch (error) {
-			// After some failures SQLite has already rolled back, and then this fails too.
-			await sql.exec('ROLLBACK').catch(() => {});
-			throw error;
-		}
-	}
 
 	const db = {
-		/** Runs `task(sql)` alone, outside a transaction. */
+		/** Runs `task(sql)` alone, and starts no transaction. */
 		read: enqueue,
 		/** Runs `task(sql)` as one transaction, then tells subscribers unless `quiet`. */
 		async write(task, { quiet = false } = {}) {
-			const result = await enqueue(() => transact(task));
+			const result = await transact(task);
 			if (!quiet) db.notify();
 			return result;
 		},
+		/** A long write that holds nothing up. Reads may have seen it, so a failure is told too. */
+		writeInSteps: (task) => transactInSteps(task).finally(db.notify),
 		notify: () => listeners.forEach((listener) => listener()),
 		subscribe(listener) {
 			listeners.add(listener);

@@ -1,29 +1,45 @@
 // Background heart rate. `localMs` is the sample's wall clock written as if it were UTC, so that a
 // day is a range of the primary key; `idHash` stands in for the store's long id.
+import { chunk } from 'simple-statistics';
 import { MAX_BPM, MIN_BPM } from '@/lib/readings';
 import { DAY_MS, dayFromNumber, MINUTE_MS } from '@/lib/days';
 import { LIST, list } from './rows';
 
-const COLUMNS = ['localMs', 'idHash', 'bpm', 'offsetMinutes', 'originId', 'imported'];
+// One record can hold a day of samples, and SQLite keeps a whole statement in memory.
+const ROWS_PER_INSERT = 4000;
 
-/** Every column is a number, and SQLite reads numbers faster as literals than out of JSON. */
+/**
+ * Every column is a number, and SQLite reads numbers faster as literals than out of JSON. With OR
+ * IGNORE no row can fail, so it need not copy each index page in case the statement is undone.
+ */
 export async function insertHeartRateSamples(sql, samples) {
-	if (samples.length === 0) return;
-	const rows = samples.map((sample) => `(${COLUMNS.map((column) => Number(sample[column]))})`);
-	await sql.exec(
-		`INSERT INTO heart_rate_samples (${COLUMNS}) VALUES ${rows} ON CONFLICT DO NOTHING`
-	);
+	for (const some of chunk(samples, ROWS_PER_INSERT)) {
+		const rows = some.map(
+			({ localMs, idHash, bpm, offsetMinutes, originId, imported }) =>
+				`(${+localMs},${+idHash},${+bpm},${+offsetMinutes},${+originId},${+imported})`
+		);
+		await sql.exec(
+			`INSERT OR IGNORE INTO heart_rate_samples
+			(localMs, idHash, bpm, offsetMinutes, originId, imported) VALUES ${rows}`
+		);
+	}
 }
 
-/** Deletes the samples under `idHashes` and returns where they were. */
-export function takeHeartRateSamples(sql, idHashes) {
-	return sql.all(
-		`DELETE FROM heart_rate_samples WHERE idHash IN ${LIST} RETURNING localMs, idHash, offsetMinutes`,
+/** Deletes the samples under `idHashes` and returns where they were. Most often there are none. */
+export async function takeHeartRateSamples(sql, idHashes) {
+	const found = await sql.all(
+		`SELECT localMs, idHash, offsetMinutes
+		FROM json_each(?) CROSS JOIN heart_rate_samples ON idHash = value`,
 		[list(idHashes)]
 	);
+	if (found.length === 0) return found;
+	await sql.run(`DELETE FROM heart_rate_samples WHERE idHash IN ${LIST}`, [
+		list(found.map(({ idHash }) => idHash)),
+	]);
+	return found;
 }
 
-/** Recounts the daily rows of `dayNumbers`, leaving out impossible rates. */
+/** Recounts the daily rows of `dayNumbers`, leaving out impossible rates. By rowid, it needs no sort. */
 export async function refreshHeartRateDays(sql, dayNumbers) {
 	await sql.run(`DELETE FROM heart_rate_days WHERE date IN ${LIST}`, [
 		list([...dayNumbers].map(dayFromNumber)),
@@ -34,7 +50,7 @@ export async function refreshHeartRateDays(sql, dayNumbers) {
 		FROM json_each(?) day CROSS JOIN heart_rate_samples
 		WHERE localMs >= day.value * ${DAY_MS} AND localMs < (day.value + 1) * ${DAY_MS}
 			AND bpm BETWEEN ${MIN_BPM} AND ${MAX_BPM}
-		GROUP BY day.value`,
+		GROUP BY day.rowid`,
 		[list(dayNumbers)]
 	);
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, dayRange, HOUR_MS, wallClock } from './days';
+import { DAY_MS, dayFromNumber, HOUR_MS, MINUTE_MS, wallClock } from './days';
 
 const MAX_WAKING_MS = HOUR_MS;
 const EVENING_MS = 18 * HOUR_MS;
@@ -8,8 +8,11 @@ const EASTMOST_MINUTES = 14 * 60;
 
 const isOverADay = ({ startMs, endMs }) => endMs - startMs > DAY_MS;
 
-/** The date that sleep from this instant counts toward: from 18:00, the next one. */
-const nightAt = (atMs, offsetMinutes) => wallClock(atMs + DAY_MS - EVENING_MS, offsetMinutes).date;
+/** The number of the day that sleep from this instant counts toward: from 18:00, the next one. */
+const nightNumberAt = (atMs, offsetMinutes) =>
+	Math.floor((atMs + offsetMinutes * MINUTE_MS - EVENING_MS) / DAY_MS) + 1;
+
+const nightAt = (atMs, offsetMinutes) => dayFromNumber(nightNumberAt(atMs, offsetMinutes));
 
 /**
  * Joins intervals at most an hour apart, counting time that several of them cover once. One longer
@@ -55,13 +58,15 @@ export function chainedNights(intervals) {
 }
 
 /**
- * The nights whose total can change when this interval comes or goes, since it may join stretches
- * from any zone. A chain that reaches it can begin further back: see `chainedNights`.
+ * The nights whose total can change when these intervals come or go, since each may join stretches
+ * from any zone. A chain that reaches one can begin further back: see `chainedNights`.
  */
-export function nightsNear(interval) {
-	if (isOverADay(interval)) return [];
-	return dayRange(
-		nightAt(interval.startMs - MAX_WAKING_MS - DAY_MS, WESTMOST_MINUTES),
-		nightAt(interval.endMs + MAX_WAKING_MS, EASTMOST_MINUTES)
-	);
+export function nightsNear(intervals) {
+	const numbers = new Set();
+	for (const { startMs, endMs } of intervals.filter((interval) => !isOverADay(interval))) {
+		const first = nightNumberAt(startMs - MAX_WAKING_MS - DAY_MS, WESTMOST_MINUTES);
+		const last = nightNumberAt(endMs + MAX_WAKING_MS, EASTMOST_MINUTES);
+		for (let number = first; number <= last; number += 1) numbers.add(number);
+	}
+	return [...numbers].map(dayFromNumber);
 }

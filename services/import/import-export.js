@@ -1,10 +1,13 @@
+import { chunk } from 'simple-statistics';
 import { updateSyncState } from '@/db/sync-state';
 import { AppError } from '@/lib/errors';
 import { createExportSource } from '@/lib/health-export';
 import { createSampleHold } from '@/lib/health-export/sample-hold';
 import { refreshDays } from '@/services/days/refresh-days';
-import { storePage } from '@/services/sync/store-page';
+import { addCounts, storePage } from '@/services/sync/store-page';
 import { requireAllowance, spendAllowance } from '@/services/tier';
+
+const DAYS_PER_STEP = 120;
 
 async function readWholeFile(file, report) {
 	const source = createExportSource(file);
@@ -18,27 +21,30 @@ async function readWholeFile(file, report) {
 	return { hold, unreadable: page.unreadable };
 }
 
-async function storeHeld(sql, app, hold, report) {
+async function storeHeld(step, app, hold, report) {
 	const added = {};
 	const changedDates = new Set();
 	for (let batch = 0; batch < hold.batchCount(); batch++) {
 		report('saving', batch / hold.batchCount());
 		const page = { samples: hold.samplesOf(batch), deletedIds: [], snapshots: [] };
-		const stored = await storePage(sql, app, page, { imported: true });
+		const stored = await step((sql) => storePage(sql, app, page, { imported: true }));
 		for (const date of stored.changedDates) changedDates.add(date);
-		for (const [type, count] of Object.entries(stored.added))
-			added[type] = (added[type] ?? 0) + count;
+		addCounts(added, stored.added);
 	}
-	await refreshDays(sql, [...changedDates]);
-	await updateSyncState(sql, { lastSyncAt: app.clock.now(), lastAdded: added });
-	await spendAllowance(sql, app, 'manual_sync');
+	for (const dates of chunk([...changedDates].sort(), DAYS_PER_STEP)) {
+		await step((sql) => refreshDays(sql, dates));
+	}
+	await step(async (sql) => {
+		await updateSyncState(sql, { lastSyncAt: app.clock.now(), lastAdded: added });
+		await spendAllowance(sql, app, 'manual_sync');
+	});
 	report('saving', 1);
 	return added;
 }
 
 /**
- * Imports an Apple Health export, all or nothing. The file is read to its end while the database
- * stays free for the screens, and is then stored in one transaction.
+ * Imports an Apple Health export, all or nothing. The file is read to its end, and is then stored
+ * in one transaction that lets reads in and gives way to any save.
  * @param {{ signal?: AbortSignal, onProgress?: Function }} [options] Progress is
  *   `{ phase: 'reading' | 'saving', fraction }`. Aborting rejects with the code `cancelled`.
  * @returns {Promise<{ added: object, unreadable: number }>} `added` counts new samples by type
@@ -52,7 +58,7 @@ export function importExport(app, file, { signal, onProgress } = {}) {
 	return app.syncQueue(async () => {
 		await requireAllowance(app, 'manual_sync');
 		const { hold, unreadable } = await readWholeFile(file, report);
-		const added = await app.db.write((sql) => storeHeld(sql, app, hold, report));
+		const added = await app.db.writeInSteps((step) => storeHeld(step, app, hold, report));
 		return { added, unreadable };
 	});
 }

@@ -1,7 +1,7 @@
 import { updateSyncState } from '@/db/sync-state';
 import { refreshDays } from '@/services/days/refresh-days';
 import { connectedState } from './connection';
-import { storePage } from './store-page';
+import { addCounts, storePage } from './store-page';
 
 const SMALLEST_BATCH_SAMPLES = 1000;
 const LARGEST_BATCH_SAMPLES = 40_000;
@@ -29,14 +29,14 @@ function mergePages(pages) {
 
 /**
  * Stores a sync's pages in transactions, each with its days' scores and the place to resume from.
- * They double in size: the first shows at once, and a backlog does not rewrite the indexes on every
+ * They grow fourfold: the first shows at once, and a backlog does not rewrite the indexes on every
  * page. Whatever counts toward the score is stored before heart rate begins.
  */
 export function createPageWriter(app) {
 	const added = {};
 	let waiting = [];
 	let waitingCount = 0;
-	let storedCount = 0;
+	let batchSamples = SMALLEST_BATCH_SAMPLES;
 	let isInHeartRate = false;
 
 	async function commit(sql, pages) {
@@ -50,19 +50,19 @@ export function createPageWriter(app) {
 			resumeAnchor: pages.at(-1).nextAnchor,
 			...(showsAccess && { permission: 'granted' }),
 		});
-		return { changedDates, counts: results.flatMap((result) => Object.entries(result.added)) };
+		return { changedDates, counts: results.map((result) => result.added) };
 	}
 
 	async function flush() {
 		const pages = waiting;
 		if (pages.length === 0) return;
-		storedCount += waitingCount;
+		batchSamples = Math.min(4 * batchSamples, LARGEST_BATCH_SAMPLES);
 		waiting = [];
 		waitingCount = 0;
 		const { changedDates, counts } = await app.db.write((sql) => commit(sql, pages), {
 			quiet: true,
 		});
-		for (const [type, count] of counts) added[type] = (added[type] ?? 0) + count;
+		for (const more of counts) addCounts(added, more);
 		// Scores show as they come; heart rate waits for the end.
 		if (changedDates.length > 0) app.db.notify();
 	}
@@ -71,12 +71,11 @@ export function createPageWriter(app) {
 		if (!isInHeartRate && page.samples[0]?.type === 'hr') {
 			await flush();
 			isInHeartRate = true;
-			storedCount = 0;
+			batchSamples = SMALLEST_BATCH_SAMPLES;
 		}
 		waiting.push(page);
 		waitingCount += page.samples.length;
-		const limit = Math.min(Math.max(storedCount, SMALLEST_BATCH_SAMPLES), LARGEST_BATCH_SAMPLES);
-		if (waitingCount >= limit) await flush();
+		if (waitingCount >= batchSamples) await flush();
 	}
 
 	return { add, flush, added };

@@ -27,6 +27,11 @@ const SYNCED_FIELDS = [
 	'origin',
 ];
 
+/** Adds each of `counts`, by sample type, to `totals`. */
+export function addCounts(totals, counts) {
+	for (const [type, count] of Object.entries(counts)) totals[type] = (totals[type] ?? 0) + count;
+}
+
 const idsOf = (samples) => samples.map(({ externalId }) => externalId);
 
 /** Any app can write to a store. A sample that says nothing must not stop the sync at its page. */
@@ -107,7 +112,7 @@ async function storeSleep(sql, app, samples, { deletedIds, originIds, imported, 
 	}));
 	await insertSleepIntervals(sql, intervals);
 	count('sleep_asleep', new Set(idsOf(samples).filter((id) => !stored.has(id))).size);
-	return [...removed, ...intervals].flatMap(nightsNear);
+	return nightsNear([...removed, ...intervals]);
 }
 
 async function storeHeartRate(sql, app, samples, { deletedHashes, originIds, imported, count }) {
@@ -147,7 +152,7 @@ export async function storePage(sql, app, page, { imported = false } = {}) {
 		deletedHashes,
 		imported,
 		originIds: await registerOrigins(sql, samples),
-		count: (type, more) => (added[type] = (added[type] ?? 0) + more),
+		count: (type, more) => addCounts(added, { [type]: more }),
 	};
 	const store = (storeSome, ...types) => {
 		const some = samples.filter(({ type }) => types.includes(type));

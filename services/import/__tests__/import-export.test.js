@@ -1,10 +1,12 @@
+import { listHeartRateDays } from '@/db/heart-rate-samples';
 import { readSyncState, updateSyncState } from '@/db/sync-state';
+import { FIRST_DAY, LAST_DAY } from '@/lib/days';
 import { openMemoryDatabase } from '@/scripts/node/sqlite';
 import { connectHealth } from '@/services/sync/connection';
 import { runSync } from '@/services/sync/run-sync';
 import { readAllowances } from '@/services/tier';
 import { createTestApp } from '@/test/app';
-import { allSummaries } from '@/test/data';
+import { addReading, allSummaries, expectSummariesFresh } from '@/test/data';
 import { dumpDatabase } from '@/test/database';
 import { exportXml, memoryFile, simulateExport, zipLikeIos } from '@/test/health-export';
 import { importExport } from '../import-export';
@@ -116,6 +118,7 @@ test('a failure at any statement changes nothing, and the next try works', async
 	}
 	expect(failures).toBeGreaterThan(15);
 	expect(await allSummaries(app)).toHaveLength(11);
+	await expectSummariesFresh(app);
 });
 
 test('waits for a running sync', async () => {
@@ -142,4 +145,74 @@ test('the database stays free while the file is read', async () => {
 	}
 	await importExport(app, { ...file, read });
 	expect(seen).toEqual([[], []]);
+});
+
+describe('while an import is stored', () => {
+	const file = fileOf(TWO_BATCHES);
+	const saveReading = (app) => addReading(app, { date: '2026-10-30', time: '04:05', rmssdMs: 61 });
+	const heartRateDays = (app) => app.db.read((sql) => listHeartRateDays(sql, FIRST_DAY, LAST_DAY));
+	const contentsOf = async (app) => [await allSummaries(app), await heartRateDays(app)];
+
+	/** Imports, and starts `act` once a part of the file has been stored. `order` is what ended when. */
+	async function importBeside(app, act, options) {
+		const order = [];
+		const fractions = [];
+		let acting;
+		function onProgress({ phase, fraction }) {
+			if (phase !== 'saving') return;
+			fractions.push(fraction);
+			if (fraction > 0) acting ??= act().finally(() => order.push('act'));
+		}
+		const result = await importExport(app, file, { ...options, onProgress }).catch(
+			(error) => error
+		);
+		order.push('import');
+		await acting;
+		return { result, order, starts: fractions.filter((fraction) => fraction === 0).length };
+	}
+
+	test('a read does not wait for its end, nor set it back', async () => {
+		const app = await openInParis();
+		expect(await importBeside(app, () => allSummaries(app))).toMatchObject({
+			order: ['act', 'import'],
+			starts: 1,
+		});
+	});
+
+	test('a save goes first, and both end as if one had followed the other', async () => {
+		const app = await openInParis({ premium: false });
+		const { result, order } = await importBeside(app, () => saveReading(app));
+		expect(order).toEqual(['act', 'import']);
+
+		const calm = await openInParis();
+		await saveReading(calm);
+		expect(result).toEqual(await importExport(calm, file));
+		expect(await contentsOf(app)).toEqual(await contentsOf(calm));
+		expect((await dumpDatabase(app)).quota_counters).toMatchObject([{ syncCount: 1 }]);
+		await expectSummariesFresh(app);
+	});
+
+	test('a save is on disk, with nothing of the import, should the import never end', async () => {
+		const app = await openInParis();
+		const controller = new AbortController();
+		const act = () => saveReading(app).then(() => controller.abort());
+		const { result } = await importBeside(app, act, { signal: controller.signal });
+		expect(result.code).toBe('cancelled');
+
+		const restarted = await openInParis({ bytes: await app.databaseBytes() });
+		expect(await dumpDatabase(restarted)).toMatchObject({
+			measurements: [{ source: 'camera' }],
+			heart_rate_samples: [],
+		});
+		await expectSummariesFresh(restarted);
+	});
+
+	test('a failed read that takes the transaction with it leaves no half of the file', async () => {
+		const app = await openInParis();
+		const failRead = (sql) => sql.exec('ROLLBACK; SELECT * FROM unreadable');
+		await importBeside(app, () => expect(app.db.read(failRead)).rejects.toThrow());
+		const calm = await openInParis();
+		await importExport(calm, file);
+		expect(await contentsOf(app)).toEqual(await contentsOf(calm));
+	});
 });
