@@ -6,19 +6,18 @@ const TABLES = {
 	hrv_hr: "measurements WHERE +kind = 'hrv_hr'",
 	hr_only: "measurements WHERE kind = 'hr_only'",
 	resting_hr: "measurements WHERE +kind = 'resting_hr'",
-	background: 'heart_rate_days WHERE true',
-	entry: 'context_entries WHERE true',
+	background: 'heart_rate_days',
+	entry: 'context_entries',
 	sleep: 'daily_summaries WHERE syncedSleepHours IS NOT NULL',
 };
 
-/** The newest `count` days, up to `upTo`, that have rows of any of `types`. Newest first. */
-export async function listHistoryDates(sql, { types, upTo, count }) {
-	const newest = 'ORDER BY date DESC LIMIT ?2';
+/** The newest `count` days that have rows of any of `types`. Newest first. */
+export async function listHistoryDates(sql, { types, count }) {
+	const newest = 'ORDER BY date DESC LIMIT ?1';
 	const parts = types.map(
-		(type) =>
-			`SELECT date FROM (SELECT DISTINCT date FROM ${TABLES[type]} AND date <= ?1 ${newest})`
+		(type) => `SELECT date FROM (SELECT DISTINCT date FROM ${TABLES[type]} ${newest})`
 	);
-	const rows = await sql.all(`${parts.join(' UNION ')} ${newest}`, [upTo, count]);
+	const rows = await sql.all(`${parts.join(' UNION ')} ${newest}`, [count]);
 	return rows.map(({ date }) => date);
 }
 

@@ -1,23 +1,50 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { LAST_DAY } from '@/lib/days';
-import { readDayReadings, readHistoryPage } from '@/services/history/read-history';
-import { queryKeyOf } from './query-keys';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { chunk } from 'simple-statistics';
+import {
+	readDayReadings,
+	readHistoryDates,
+	readHistoryDays,
+} from '@/services/history/read-history';
 import { useApp } from './useApp';
-import { useRead } from './useRead';
+import { queryOf, useRead } from './useRead';
 
-const allRows = ({ pages }) => pages.flatMap(({ rows }) => rows);
+const FIRST_COUNT = 30;
+const DAYS_A_BATCH = 5;
+/** Days that have scrolled out of view are soon forgotten, so memory does not grow with the list. */
+const BATCH_OPTIONS = { gcTime: 2000, placeholderData: keepPreviousData };
 
-export function useHistory(filter) {
+function outlineOf({ dates, ...rest }) {
+	const batches = chunk(dates, DAYS_A_BATCH);
+	return { ...rest, days: batches.flatMap((batch) => batch.map((date) => ({ date, batch }))) };
+}
+
+/**
+ * The query for the `days` to list, each only a `date` and the `batch` of dates that it is read
+ * with, and `showOlder` to make the list longer.
+ */
+export function useHistoryOutline(filter) {
 	const app = useApp();
-	return useInfiniteQuery({
-		queryKey: queryKeyOf(readHistoryPage, filter),
-		queryFn: ({ pageParam }) => readHistoryPage(app, { filter, upTo: pageParam }),
-		initialPageParam: LAST_DAY,
-		getNextPageParam: ({ olderDate }) => olderDate,
-		select: allRows,
-		subscribed: useIsFocused(),
-	});
+	const [count, setCount] = useState(FIRST_COUNT);
+
+	// With the top days read beforehand, the list opens whole.
+	async function queryFn({ client }) {
+		const found = await readHistoryDates(app, { filter, count });
+		const dates = found.dates.slice(0, DAYS_A_BATCH);
+		await client.prefetchQuery(queryOf(app, readHistoryDays, { filter, dates }));
+		return found;
+	}
+
+	const options = { queryFn, select: outlineOf, placeholderData: keepPreviousData, gcTime: 0 };
+	const query = useRead(readHistoryDates, { filter, count }, options);
+	const showOlder = () => query.data.hasOlder && setCount(2 * query.data.days.length);
+	return { query, showOlder };
+}
+
+/** One day of the outline. Its `data` is undefined until it has been read. */
+export function useHistoryDay(filter, { date, batch }) {
+	const select = (days) => days[date];
+	return useRead(readHistoryDays, { filter, dates: batch }, { ...BATCH_OPTIONS, select });
 }
 
 export const useDayReadings = (date) => useRead(readDayReadings, date);

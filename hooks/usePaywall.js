@@ -1,6 +1,7 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useApp } from './useApp';
+import { useOnFocus } from './useOnFocus';
 
 /**
  * `openPaywall({ reason, onUnlocked })`. `reason` is a sentence for the top of the paywall, and
@@ -10,13 +11,11 @@ export function usePaywall() {
 	const { settings } = useApp();
 	const waiting = useRef(null);
 
-	useFocusEffect(
-		useCallback(() => {
-			const onUnlocked = waiting.current;
-			waiting.current = null;
-			if (settings.get().isPremium) onUnlocked?.();
-		}, [settings])
-	);
+	useOnFocus(() => {
+		const onUnlocked = waiting.current;
+		waiting.current = null;
+		if (settings.get().isPremium) onUnlocked?.();
+	});
 
 	return useCallback(({ reason, onUnlocked } = {}) => {
 		waiting.current = onUnlocked;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
@@ -27,6 +27,10 @@ function Legend({ layers }) {
 export default function Chart({ xAxis, yTicks, layers, summary, describe, empty, height = 220 }) {
 	const [width, setWidth] = useState(0);
 	const [touchedPixel, setTouchedPixel] = useState(null);
+	// Measuring on mount draws the chart in its first frame, where onLayout would leave that one blank.
+	const measure = useCallback((view) => {
+		if (view) setWidth(view.getBoundingClientRect().width);
+	}, []);
 	const layout = useMemo(() => {
 		const coloured = layers.map((layer) => ({ color: palette.accent, ...layer }));
 		return layoutChart({ width, height, xAxis, yTicks, layers: coloured });
@@ -46,6 +50,7 @@ export default function Chart({ xAxis, yTicks, layers, summary, describe, empty,
 	return (
 		<View className="gap-1">
 			<View
+				ref={measure}
 				accessible
 				role="img"
 				aria-label={summary}

@@ -1,6 +1,7 @@
-import { memo } from 'react';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import { Fragment, memo } from 'react';
+import Svg, { Path, Text } from 'react-native-svg';
 import { fonts, palette } from '@/constants/palette';
+import { dotPaths } from '@/lib/charts/layout';
 
 const LABEL = { fill: palette.muted, fontSize: 11, fontFamily: fonts.normal };
 
@@ -20,15 +21,14 @@ function pathStyle({ type, color, dashed, thickness, opacity }) {
 
 function ChartDrawing({ layout, width, height }) {
 	const { frame, xTicks, yTicks, layers } = layout;
+	const grid = yTicks.map(({ y }) => `M${frame.left} ${y}H${frame.right + 6}`).join('');
 	return (
 		<Svg width={width} height={height}>
+			<Path d={grid} stroke={palette.border} />
 			{yTicks.map(({ y, label }) => (
-				<G key={label}>
-					<Line x1={frame.left} x2={frame.right + 6} y1={y} y2={y} stroke={palette.border} />
-					<Text {...LABEL} x={frame.left - 8} y={y + 4} textAnchor="end">
-						{label}
-					</Text>
-				</G>
+				<Text {...LABEL} key={label} x={frame.left - 8} y={y + 4} textAnchor="end">
+					{label}
+				</Text>
 			))}
 			{xTicks.map(({ x, label }) => (
 				<Text {...LABEL} key={x} x={x} y={height - 6} textAnchor="middle">
@@ -36,19 +36,12 @@ function ChartDrawing({ layout, width, height }) {
 				</Text>
 			))}
 			{layers.map((layer, index) => (
-				<G key={index}>
+				<Fragment key={index}>
 					{layer.path ? <Path d={layer.path} {...pathStyle(layer)} /> : null}
-					{layer.dots.map(({ x, y, color }, dot) => (
-						<Circle
-							key={dot}
-							cx={x}
-							cy={y}
-							r={layer.radius ?? 3.5}
-							fill={color}
-							opacity={layer.opacity}
-						/>
+					{dotPaths(layer).map(({ color, path }) => (
+						<Path key={color} d={path} fill={color} opacity={layer.opacity} />
 					))}
-				</G>
+				</Fragment>
 			))}
 		</Svg>
 	);

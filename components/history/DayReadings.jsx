@@ -1,21 +1,34 @@
+import { FlashList } from '@shopify/flash-list';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Message from '@/components/ui/message';
 import QueryView from '@/components/ui/query-view';
 import { useFormat } from '@/hooks/useFormat';
 import { useDayReadings } from '@/hooks/useHistory';
-import RowList from './RowList';
+import { daySchema } from '@/schemas/day';
+import ReadingRow from './ReadingRow';
+
+const renderReading = ({ item }) => (
+	<View className="px-4 pb-1.5">
+		<ReadingRow reading={item} />
+	</View>
+);
 
 function Readings({ date }) {
 	const readings = useDayReadings(date);
+	const { bottom } = useSafeAreaInsets();
 	const title = useFormat().day(date);
 	return (
 		<>
 			<Stack.Screen options={{ title }} />
 			<QueryView query={readings}>
 				{(list) => (
-					<RowList
-						rows={list.map((reading) => ({ type: 'reading', key: reading.id, reading }))}
+					<FlashList
+						data={list}
+						renderItem={renderReading}
+						keyExtractor={({ id }) => id}
+						contentContainerStyle={{ paddingBottom: 16 + bottom }}
 						ListEmptyComponent={<Message title="No readings on this day" />}
 					/>
 				)}
@@ -26,7 +39,7 @@ function Readings({ date }) {
 
 export default function DayReadings() {
 	const { date } = useLocalSearchParams();
-	return z.iso.date().safeParse(date).success ? (
+	return daySchema.safeParse(date).success ? (
 		<Readings date={date} />
 	) : (
 		<Redirect href="/history" />

@@ -29,7 +29,7 @@ export default function ReadingRow({ reading }) {
 					formatWhole(heartRateBpm, kind === 'resting_hr' ? 'bpm resting' : 'bpm'),
 			])}
 			detail={joined([format.readingTime(reading), SOURCE_LABELS[source]])}
-			onPress={() => router.push(`/reading?id=${id}`)}
+			onPress={() => router.navigate(`/reading?id=${id}`)}
 		>
 			{labels ? <Text className="text-sm">{labels}</Text> : null}
 			<CheckBadge reading={reading} />

@@ -22,9 +22,25 @@ const DELETE_NOTES = {
 		'Scores that used it are worked out again, and it will not be synced again. Your health store keeps its copy.',
 };
 
+function DeleteButton({ id, source }) {
+	const remove = useDeleteReading(useGoBack());
+	return (
+		<ConfirmButton
+			label="Delete reading"
+			icon={Trash}
+			busy={remove.isPending}
+			question={{
+				title: 'Delete this reading?',
+				message: DELETE_NOTES[source],
+				confirmLabel: 'Delete',
+			}}
+			onConfirm={() => remove.run(id)}
+		/>
+	);
+}
+
 function Details({ reading }) {
 	const format = useFormat();
-	const remove = useDeleteReading(useGoBack());
 	const { id, source, situation, tags, note } = reading;
 
 	return (
@@ -38,7 +54,10 @@ function Details({ reading }) {
 			<LogTagsOffer reading={reading} />
 			<Widget
 				flush
-				link={{ label: 'Edit tags and note', onPress: () => router.push(`/edit-reading?id=${id}`) }}
+				link={{
+					label: 'Edit tags and note',
+					onPress: () => router.navigate(`/edit-reading?id=${id}`),
+				}}
 			>
 				<ListRow
 					title="Taken"
@@ -49,17 +68,7 @@ function Details({ reading }) {
 				<ListRow title="Tags" value={tags.map(tagLabel).join(', ') || 'None'} />
 				{note ? <ListRow title="Note" detail={note} /> : null}
 			</Widget>
-			<ConfirmButton
-				label="Delete reading"
-				icon={Trash}
-				busy={remove.isPending}
-				question={{
-					title: 'Delete this reading?',
-					message: DELETE_NOTES[source],
-					confirmLabel: 'Delete',
-				}}
-				onConfirm={() => remove.run(id)}
-			/>
+			<DeleteButton id={id} source={source} />
 		</>
 	);
 }

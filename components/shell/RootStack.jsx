@@ -20,7 +20,11 @@ const THEME = {
 function optionsFor({ route }) {
 	if (route.name.startsWith('(sheets)')) return { presentation: 'modal', headerShown: false };
 	if (['(tabs)', 'onboarding'].includes(route.name)) return { headerShown: false };
-	return { header: ({ options }) => <ScreenHeader options={options} back /> };
+	return {
+		header: ({ options }) => (
+			<ScreenHeader title={options.title} right={options.headerRight} back />
+		),
+	};
 }
 
 function Gate({ routeName, children }) {

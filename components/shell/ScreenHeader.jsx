@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DemoBadge from '@/components/ui/demo-badge';
@@ -7,8 +8,8 @@ import Text from '@/components/ui/text';
 import { useGoBack } from '@/hooks/useGoBack';
 import { cn } from '@/lib/cn';
 
-/** The header of a tab or, with `back`, of a pushed screen. It shows `title` and `headerRight()`. */
-export default function ScreenHeader({ options, back = false }) {
+/** The header of a tab or, with `back`, of a pushed screen. `right()` draws its action. */
+function ScreenHeader({ title, right, back = false }) {
 	const { top } = useSafeAreaInsets();
 	const goBack = useGoBack();
 	return (
@@ -16,11 +17,13 @@ export default function ScreenHeader({ options, back = false }) {
 			<View className={cn('min-h-14 flex-row items-center gap-1 pr-3', back ? 'pl-1' : 'pl-4')}>
 				{back && <IconButton label="Back" icon={ChevronLeft} size={28} onPress={goBack} />}
 				<Text variant="title" className="flex-1" numberOfLines={2}>
-					{options.title}
+					{title}
 				</Text>
 				<DemoBadge />
-				{options.headerRight?.()}
+				{right?.()}
 			</View>
 		</View>
 	);
 }
+
+export default memo(ScreenHeader);

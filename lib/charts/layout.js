@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/group';
 import { roundTicks } from './axes';
 
 const MARGIN = { top: 10, right: 22, bottom: 24, left: 38 };
@@ -93,6 +94,16 @@ export function layoutChart({ width, height, xAxis, yTicks, layers }) {
 			return { ...layer, path, dots };
 		}),
 	};
+}
+
+/** A laid-out layer's dots as one path for each colour, which draws far faster than a circle each. */
+export function dotPaths({ dots, radius = 3.5 }) {
+	const half = (dx) => `a${radius} ${radius} 0 1 0 ${dx} 0`;
+	const circle = `m${-radius} 0${half(2 * radius)}${half(-2 * radius)}`;
+	return [...groupBy(dots, ({ color }) => color)].map(([color, group]) => ({
+		color,
+		path: group.map(({ x, y }) => pathThrough([[x, y]]) + circle).join(''),
+	}));
 }
 
 /** The x of the point with a value that is nearest to `pixelX`. */

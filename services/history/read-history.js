@@ -7,54 +7,56 @@ import { groupBy } from '@/lib/group';
 import { HISTORY_FILTERS } from '@/lib/history';
 import { firstVisibleDay, requireVisibleDay } from '@/services/tier';
 
-const DAYS_A_PAGE = 10;
 /** A band that writes HRV every five minutes would otherwise bury each day. */
 const READINGS_A_GROUP = 4;
 
-async function rowsOf(sql, dates, types) {
-	if (dates.length === 0) return [];
+async function daysOf(sql, dates, types) {
 	const span = [dates.at(-1), dates[0]];
 	const byDate = (rows) => groupBy(rows, ({ date }) => date);
-	const readings = byDate(
-		await listNewestReadings(sql, { dates, kinds: types, perGroup: READINGS_A_GROUP })
-	);
-	const summaries = byDate(await listSummaries(sql, ...span));
-	const background = byDate(
-		types.includes('background') ? await listHeartRateDays(sql, ...span) : []
-	);
-	const entries = byDate(types.includes('entry') ? await listContextEntries(sql, ...span) : []);
+	const tables = await Promise.all([
+		listNewestReadings(sql, { dates, kinds: types, perGroup: READINGS_A_GROUP }),
+		listSummaries(sql, ...span),
+		types.includes('background') ? listHeartRateDays(sql, ...span) : [],
+		types.includes('entry') ? listContextEntries(sql, ...span) : [],
+	]);
+	const [readings, summaries, background, entries] = tables.map(byDate);
 
-	return dates.flatMap((date) => {
+	function dayOf(date) {
 		const shown = readings.get(date) ?? [];
 		const groups = new Map(shown.map(({ kind, source, groupSize }) => [kind + source, groupSize]));
-		const hiddenCount = [...groups.values()].reduce((sum, size) => sum + size, 0) - shown.length;
 		const { recoveryScore = null, band = null } = summaries.get(date)?.[0] ?? {};
-		const row = (type, fields) => ({ ...fields, type, date, key: `${type} ${date}` });
-		return [
-			row('day', { recoveryScore, band }),
-			...shown.map((reading) => ({ type: 'reading', key: reading.id, reading })),
-			...(hiddenCount > 0 ? [row('more', { hiddenCount })] : []),
-			...(background.get(date) ?? []).map((day) => row('background', day)),
-			...(entries.get(date) ?? []).map((entry) => row('entry', { entry })),
-		];
-	});
+		return {
+			recoveryScore,
+			band,
+			readings: shown,
+			hiddenCount: [...groups.values()].reduce((sum, size) => sum + size, 0) - shown.length,
+			background: background.get(date)?.[0] ?? null,
+			entry: entries.get(date)?.[0] ?? null,
+		};
+	}
+	return Object.fromEntries(dates.map((date) => [date, dayOf(date)]));
 }
 
 /**
- * The rows of the newest days up to `upTo`. `olderDate` starts the next page, or is null on the last
- * one that the tier may see, which ends in a locked row when older days exist.
+ * The newest `count` dates that History lists, newest first. Beyond them it `hasOlder` ones that
+ * the tier may see, or `hasLocked` ones, or neither.
  */
-export function readHistoryPage(app, { filter, upTo }) {
+export async function readHistoryDates(app, { filter, count }) {
 	const { types } = HISTORY_FILTERS[filter];
 	const visibleFrom = firstVisibleDay(app);
-	return app.db.read(async (sql) => {
-		const found = await listHistoryDates(sql, { types, upTo, count: DAYS_A_PAGE + 1 });
-		const dates = found.slice(0, DAYS_A_PAGE).filter((date) => date >= visibleFrom);
-		const rows = await rowsOf(sql, dates, types);
-		const olderDate = found[dates.length] ?? null;
-		if (olderDate === null || olderDate >= visibleFrom) return { rows, olderDate };
-		return { rows: [...rows, { type: 'locked', key: 'locked' }], olderDate: null };
-	});
+	const found = await app.db.read((sql) => listHistoryDates(sql, { types, count: count + 1 }));
+	const dates = found.slice(0, count).filter((date) => date >= visibleFrom);
+	const hasMore = found.length > dates.length;
+	const hasOlder = hasMore && found[dates.length] >= visibleFrom;
+	return { dates, hasOlder, hasLocked: hasMore && !hasOlder };
+}
+
+/** What History shows under each of `dates` (newest first) that the tier may see, keyed by date. */
+export async function readHistoryDays(app, { filter, dates }) {
+	const visibleFrom = firstVisibleDay(app);
+	const visible = dates.filter((date) => date >= visibleFrom);
+	if (visible.length === 0) return {};
+	return app.db.read((sql) => daysOf(sql, visible, HISTORY_FILTERS[filter].types));
 }
 
 /** Every reading of one day, newest first. */

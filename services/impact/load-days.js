@@ -6,7 +6,9 @@ import { buildAnalysisDays } from '@/lib/impact';
 /** The days behind the last `rangeDays` mornings, which includes the eve of the first. */
 export async function loadAnalysisDays(sql, today, rangeDays) {
 	const from = shiftDay(today, -rangeDays);
-	const summaries = await listSummaries(sql, from, today);
-	const entries = await listContextEntries(sql, from, today);
+	const [summaries, entries] = await Promise.all([
+		listSummaries(sql, from, today),
+		listContextEntries(sql, from, today),
+	]);
 	return buildAnalysisDays({ summaries, entries, from, to: today });
 }

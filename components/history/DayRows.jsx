@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Watch from 'lucide-react-native/icons/watch';
-import { memo } from 'react';
 import { View } from 'react-native';
 import Badge from '@/components/ui/badge';
 import Button from '@/components/ui/button';
@@ -11,7 +9,6 @@ import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
 import { tagLabel } from '@/constants/tags';
 import { useFormat } from '@/hooks/useFormat';
-import { usePaywall } from '@/hooks/usePaywall';
 import { formatCount, formatWhole } from '@/lib/format';
 import { BAND_LABELS } from '@/lib/recovery/score';
 import ReadingRow from './ReadingRow';
@@ -30,7 +27,7 @@ function MoreRow({ date, hiddenCount }) {
 		<Button
 			variant="link"
 			label={formatCount(hiddenCount, 'more reading')}
-			onPress={() => router.push(`/day?date=${date}`)}
+			onPress={() => router.navigate(`/day?date=${date}`)}
 		/>
 	);
 }
@@ -42,7 +39,7 @@ function BackgroundRow({ date, count, minBpm, maxBpm }) {
 			icon={Watch}
 			title={`${formatWhole(minBpm)} to ${formatWhole(maxBpm, 'bpm')}`}
 			detail={`${formatCount(count, 'sample')} · Wearable`}
-			onPress={() => router.push(`/heart-rate?date=${date}`)}
+			onPress={() => router.navigate(`/heart-rate?date=${date}`)}
 		/>
 	);
 }
@@ -62,7 +59,7 @@ function EntryRow({ date, entry }) {
 			icon={NotebookPen}
 			title={activities || 'Context log'}
 			detail={sleep.filter(Boolean).join(' · ')}
-			onPress={() => router.push(`/log?date=${date}`)}
+			onPress={() => router.navigate(`/log?date=${date}`)}
 		>
 			{entry.note ? (
 				<Text className="text-sm" numberOfLines={2}>
@@ -73,37 +70,26 @@ function EntryRow({ date, entry }) {
 	);
 }
 
-function LockedRow() {
-	const openPaywall = usePaywall();
+/** A day's heading, with its score, and its rows. */
+export default function DayRows({
+	date,
+	recoveryScore,
+	band,
+	readings,
+	hiddenCount,
+	background,
+	entry,
+}) {
 	return (
-		<View className="pt-4">
-			<ListRow
-				card
-				icon={Lock}
-				title="Older history is locked"
-				detail="It is kept on this device. Premium shows all of it."
-				onPress={() => openPaywall({ reason: 'Your complete history is part of Premium.' })}
-			/>
-		</View>
+		<>
+			<DayHeading date={date} recoveryScore={recoveryScore} band={band} />
+			{readings.map((reading, place) => (
+				// Keyed by place, so that a recycled day reuses its rows.
+				<ReadingRow key={place} reading={reading} />
+			))}
+			{hiddenCount > 0 && <MoreRow date={date} hiddenCount={hiddenCount} />}
+			{background && <BackgroundRow {...background} />}
+			{entry && <EntryRow date={date} entry={entry} />}
+		</>
 	);
 }
-
-const ROWS = {
-	day: DayHeading,
-	reading: ReadingRow,
-	more: MoreRow,
-	background: BackgroundRow,
-	entry: EntryRow,
-	locked: LockedRow,
-};
-
-function HistoryRow({ row: { type, key: _key, ...fields } }) {
-	const Row = ROWS[type];
-	return (
-		<View className="px-4 pb-1.5">
-			<Row {...fields} />
-		</View>
-	);
-}
-
-export default memo(HistoryRow);
