@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 const STAMP = 'node_modules/.installed';
-// `npm pack` leaves the lockfile out, so an unpacked tarball has none.
+// A tarball packed with --ignore-scripts has no lockfile: see packed-files.mjs.
 const locked = existsSync('package-lock.json');
 
 function fingerprint() {

@@ -37,12 +37,13 @@ function storeFirstSettings({ settings, premium }) {
 }
 
 /**
- * Opens the web build (dist/, or the address in APP_URL) in a phone-sized Chromium with a new profile.
+ * Opens the web build (dist/, or the app at `url`) in a phone-sized Chromium with a new profile.
  * `errors` collects uncaught errors and `foreignRequests` every request to another origin.
  * @param {object} options `demoDays` opens the demo; `onboarded: false` gives a fresh install;
  *   `cameraFrames` is a recording for the camera to play.
  */
 export async function openBrowser({
+	url = process.env.APP_URL,
 	onboarded = true,
 	premium = false,
 	demoDays = null,
@@ -53,9 +54,7 @@ export async function openBrowser({
 	args = [],
 	...contextOptions
 } = {}) {
-	const server = process.env.APP_URL
-		? { url: process.env.APP_URL, close() {} }
-		: await serve(path.join(ROOT, 'dist'));
+	const server = url ? { url, close() {} } : await serve(path.join(ROOT, 'dist'));
 	const profile = mkdtempSync(path.join(tmpdir(), 'hrv-profile-'));
 	const video = path.join(profile, 'finger.y4m');
 	if (cameraFrames) await writeVideo(video, cameraFrames);
