@@ -6,7 +6,7 @@ import { AppError } from '@/lib/errors';
 import { checkInSchema } from '@/schemas/context-entry';
 import { parseInput } from '@/schemas/parse';
 import { refreshDays } from '@/services/days/refresh-days';
-import { changeEntry, loadEntry, requireLoggableDay } from './stored-entry';
+import { changeEntry, loadEntry, loadLoggableEntry } from './stored-entry';
 
 /** As far back as every tier can log. */
 const MISSED_DAYS_BACK = 6;
@@ -25,10 +25,9 @@ export async function saveCheckIn(app, input) {
 	const answers = parseInput(checkInSchema, input);
 	const { date, sleepHours, sleepQuality, activities, nothingToReport } = answers;
 	const dayBefore = shiftDay(date, -1);
-	[date, dayBefore].forEach((day) => requireLoggableDay(app, day));
 	await app.db.write(async (sql) => {
-		const night = await loadEntry(sql, date);
-		const yesterday = await loadEntry(sql, dayBefore);
+		const night = await loadLoggableEntry(sql, app, date);
+		const yesterday = await loadLoggableEntry(sql, app, dayBefore);
 		if (!hasSleep(answers) && !isLogged(answers) && !hasSleep(night) && !isLogged(yesterday)) {
 			throw new AppError(
 				'invalid_input',

@@ -5,23 +5,21 @@ import { contextEntrySchema } from '@/schemas/context-entry';
 import { parseInput } from '@/schemas/parse';
 import { refreshDays } from '@/services/days/refresh-days';
 import { firstVisibleDay } from '@/services/tier';
-import { BLANK_ENTRY, changeEntry, loadEntry, requireLoggableDay } from './stored-entry';
+import { BLANK_ENTRY, changeEntry, loadLoggableEntry } from './stored-entry';
 
 /** The day's `entry`, with the calendar's `firstDay` and the `entryDates` from there on. */
 export async function readLogDay(app, date) {
-	requireLoggableDay(app, date);
 	const firstDay = firstVisibleDay(app);
 	return app.db.read(async (sql) => ({
-		entry: await loadEntry(sql, date),
+		entry: await loadLoggableEntry(sql, app, date),
 		entryDates: await listEntryDates(sql, firstDay),
 		firstDay,
 	}));
 }
 
 async function replaceEntry(app, date, fields) {
-	requireLoggableDay(app, date);
 	await app.db.write(async (sql) => {
-		await changeEntry(sql, app, await loadEntry(sql, date), fields);
+		await changeEntry(sql, app, await loadLoggableEntry(sql, app, date), fields);
 		await refreshDays(sql, [date]);
 	});
 }

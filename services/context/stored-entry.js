@@ -16,19 +16,22 @@ export const BLANK_ENTRY = {
 	note: '',
 };
 
-export function requireLoggableDay(app, date) {
-	if (parseInput(daySchema, date) > todayOf(app.clock)) {
-		throw new AppError('invalid_input', 'A day in the future cannot be logged.');
-	}
-	requireVisibleDay(app, date);
-}
-
 /** The entry as the user left it: `sleepHours` is never synced sleep. With no entry, `id` is null. */
 export async function loadEntry(sql, date) {
 	const [row] = await listContextEntries(sql, date, date);
 	if (!row) return { ...BLANK_ENTRY, date, id: null, syncedSleepHours: null };
 	const { sleepSource, ...entry } = row;
 	return { ...entry, sleepHours: sleepSource === 'manual' ? entry.sleepHours : null };
+}
+
+/** `loadEntry` for a day that may be logged. One after today must have data, as after a flight west. */
+export async function loadLoggableEntry(sql, app, date) {
+	requireVisibleDay(app, parseInput(daySchema, date));
+	const entry = await loadEntry(sql, date);
+	if (date > todayOf(app.clock) && entry.id === null && entry.syncedSleepHours === null) {
+		throw new AppError('invalid_input', 'A day in the future cannot be logged.');
+	}
+	return entry;
 }
 
 /** `activities` under the spelling that each tag already has, each once. New tags are stored. */

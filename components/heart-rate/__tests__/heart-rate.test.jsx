@@ -49,6 +49,14 @@ test.each(['2026-02-30', 'soon', '2099-01-01'])('a link to %s opens today', asyn
 	see('Nothing to chart yet today');
 });
 
+test('a day that a flight west has left in the future shows its own readings', async () => {
+	const app = await createScreenApp({ zone: 'Pacific/Auckland' });
+	await addReading(app, { heartRateBpm: 71 });
+	app.clock.setZone('Pacific/Honolulu');
+	await show(app, `/heart-rate?date=${TODAY}`);
+	see('71 bpm');
+});
+
 test('the button opens a heart-rate reading', async () => {
 	const view = await show(await createScreenApp(), `/heart-rate?date=${daysAgo(2)}`);
 	await press('Measure heart rate');

@@ -139,3 +139,14 @@ test("a reading's tag that the log holds in another spelling is not offered agai
 	const tags = ['Sauna', 'caffeine'];
 	expect(await readUnloggedTags(app, { date: TODAY, tags })).toEqual(['caffeine']);
 });
+
+test('an entry that a flight west has left in the future can be edited and deleted', async () => {
+	const app = await createTestApp({ zone: 'Pacific/Auckland' });
+	await saveContextEntry(app, { date: TODAY, note: 'Packing' });
+	app.clock.setZone('Pacific/Honolulu');
+
+	await saveContextEntry(app, { date: TODAY, note: 'Landed' });
+	expect((await entryOn(app, TODAY)).note).toBe('Landed');
+	await deleteContextEntry(app, TODAY);
+	await expect(entryOn(app, TODAY)).rejects.toThrow(/future/);
+});
