@@ -43,10 +43,10 @@ export function formatWhole(value, unit) {
 	return unit ? `${Math.round(value)} ${unit}` : `${Math.round(value)}`;
 }
 
-/** "+5", "−3" or "0", rounded to a whole number. */
-export function formatSigned(value) {
-	const whole = Math.round(Math.abs(value));
-	return whole === 0 ? '0' : `${value > 0 ? '+' : '−'}${whole}`;
+/** "+5" or "−3", rounded to `digits` decimals, with no sign on what rounds to zero. */
+export function formatSigned(value, digits = 0) {
+	const size = Math.abs(value).toFixed(digits);
+	return Number(size) === 0 ? size : `${value > 0 ? '+' : '−'}${size}`;
 }
 
 /** "1 day", "1,200 days". */

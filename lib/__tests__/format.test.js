@@ -50,10 +50,11 @@ test('numbers are whole, a missing one is a dash, and zero has no sign', () => {
 		'0 ms',
 		MISSING,
 	]);
-	expect([4.6, -3.2, -0.4].map(formatSigned)).toEqual(['+5', '−3', '0']);
+	expect([4.6, -3.2, -0.4].map((value) => formatSigned(value))).toEqual(['+5', '−3', '0']);
+	expect([1.26, -0.04].map((value) => formatSigned(value, 1))).toEqual(['+1.3', '0.0']);
 	expect([1, 1200].map((count) => formatCount(count, 'day'))).toEqual(['1 day', '1,200 days']);
 });
 
 test('a rise and a fall of the same size round alike', () => {
-	expect([2.5, -2.5].map(formatSigned)).toEqual(['+3', '−3']);
+	expect([2.5, -2.5].map((value) => formatSigned(value))).toEqual(['+3', '−3']);
 });

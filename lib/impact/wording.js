@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/format';
+import { formatCount, formatSigned } from '@/lib/format';
 import { MIN_DAYS } from './evidence';
 import { factorLabel, SHORT_SLEEP, SHORT_SLEEP_HOURS } from './factors';
 
@@ -14,7 +14,7 @@ export function signed(value, digits = 0) {
 	return Number(size) === 0 ? size : `${value < 0 ? '−' : '+'}${size}`;
 }
 
-export const signedPercent = (change) => `${signed(change * 100)}%`;
+export const signedPercent = (change) => `${formatSigned(change * 100)}%`;
 
 /** "A", "A and B", "A, B and C". */
 export const joinWords = (words) =>

@@ -41,7 +41,6 @@ export async function setReminder(app, reminderTime) {
 
 export async function readReminderStatus({ reminders }) {
 	return {
-		isSupported: reminders.isSupported,
 		isAllowed: await reminders.hasPermission(),
 		isPunctual: await reminders.isPunctual(),
 	};

@@ -34,7 +34,7 @@ export async function openMeasure({ camera, isPremium = false } = {}) {
 
 export const AGAIN = 'Save and measure again';
 /** Plays a whole reading within one frame's time. */
-export const FAST = { speed: 3000, pulse: { heartRateBpm: 62, rmssdMs: 20 } };
+const FAST = { speed: 3000, pulse: { heartRateBpm: 62, rmssdMs: 20 } };
 
 export async function finish() {
 	await pass(50);
