@@ -9,7 +9,7 @@ export default function HistoryDay({ filter, day, index }) {
 	const list = useFlashListContext();
 	const query = useHistoryDay(filter, day);
 	if (!query.data && !query.error)
-		return <View style={{ height: list.getRef()?.getLayout(index)?.height }} />;
+		return <View testID="unread-day" style={{ height: list.getRef()?.getLayout(index)?.height }} />;
 	return (
 		<View className="gap-1.5 px-4 pb-1.5">
 			<QueryView query={query}>{(rows) => <DayRows date={day.date} {...rows} />}</QueryView>

@@ -1,6 +1,7 @@
 import { DarkTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
 import { palette } from '@/constants/palette';
 import { useSettings } from '@/hooks/useSettings';
+import './hidden-screens.css';
 import ScreenHeader from './ScreenHeader';
 
 /** The only routes that open before the disclaimer is accepted. They show none of the user's data. */
