@@ -26,15 +26,14 @@ function cursorsOf(anchor, storeId) {
  *   next `cursor`, `hasMore`, and any `samples`, `deletedIds` and `snapshots`.
  */
 export function createPager({ storeId, readableTypes, readType }) {
-	// Only saves queries between the pages of one sync. Any failure starts a new round.
-	let typesLeft = null;
+	// Only saves queries between the pages of one sync. A failure, or another anchor, starts anew.
+	let round = null;
 
 	return async function readSince(anchor) {
 		const cursors = cursorsOf(anchor, storeId);
-		const isNewRound = typesLeft === null;
-		const inherited = typesLeft;
-		typesLeft = null;
-		const types = [...(inherited ?? (await readableTypes()))];
+		const typesLeft = round?.anchor === anchor ? round.types : null;
+		round = null;
+		const types = typesLeft ?? (await readableTypes());
 		const page = { samples: [], deletedIds: [], snapshots: [] };
 
 		let hasNews = false;
@@ -48,11 +47,8 @@ export function createPager({ storeId, readableTypes, readType }) {
 			if (!answer.hasMore) types.shift();
 		}
 
-		if (types.length > 0) typesLeft = types;
-		return {
-			...page,
-			nextAnchor: JSON.stringify({ [storeId]: cursors }),
-			hasMore: hasNews || !isNewRound,
-		};
+		const nextAnchor = JSON.stringify({ [storeId]: cursors });
+		if (types.length > 0) round = { anchor: nextAnchor, types };
+		return { ...page, nextAnchor, hasMore: hasNews || typesLeft !== null };
 	};
 }

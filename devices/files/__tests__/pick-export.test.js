@@ -16,13 +16,23 @@ function pick(open) {
 	return files.pickExport();
 }
 
-test('reads the chosen document in place, read-only, from any offset', async () => {
+/** A handle whose descriptor is collected after `readsLeft` reads. */
+function createHandle(readsLeft = Infinity) {
 	const handle = {
 		size: BYTES.length,
 		offset: 0,
-		readBytes: (length) => BYTES.slice(handle.offset, (handle.offset += length)),
+		readBytes(length) {
+			if (readsLeft-- <= 0)
+				throw new Error('Unable to read from a file handle: Bad file descriptor');
+			return BYTES.slice(handle.offset, (handle.offset += length));
+		},
 		close: jest.fn(),
 	};
+	return handle;
+}
+
+test('reads the chosen document in place, read-only, from any offset', async () => {
+	const handle = createHandle();
 	const open = jest.fn(() => handle);
 	const file = await pick(open);
 
@@ -34,6 +44,16 @@ test('reads the chosen document in place, read-only, from any offset', async () 
 	expect([...(await file.read(0, 2))]).toEqual([10, 11]);
 	file.close();
 	expect(handle.close).toHaveBeenCalled();
+});
+
+test('goes on when Android closes the document between two reads', async () => {
+	const file = await pick(() => createHandle(1));
+	expect([...(await file.read(0, 2)), ...(await file.read(2, 3))]).toEqual([...BYTES]);
+});
+
+test('gives up on a document that can never be read', async () => {
+	const file = await pick(() => createHandle(0));
+	await expect(file.read(0, 2)).rejects.toThrow('Bad file descriptor');
 });
 
 test('a handle without a size is not taken for an empty file', async () => {
@@ -56,4 +76,7 @@ test('a browser reads slices of the file', async () => {
 	const file = openInBrowser({ uri: 'blob:1', file: new Blob([BYTES]) });
 	expect(file.size).toBe(5);
 	expect([...(await file.read(1, 2))]).toEqual([11, 12]);
+	expect([...(await file.read(3, 1))]).toEqual([13]);
+	expect([...(await file.read(0, 2))]).toEqual([10, 11]);
+	expect([...(await file.read(3, 9))]).toEqual([13, 14]);
 });

@@ -26,7 +26,8 @@ export function toSamples(type, records) {
 				type,
 				start: record.startDate.getTime(),
 				end: record.endDate.getTime(),
-				value: isSleep ? null : record.quantity,
+				// Any app can write a quantity, and one that is no number must not stop every sync.
+				value: Number.isFinite(record.quantity) ? record.quantity : null,
 				origin: bundleIdentifier.startsWith(`${APPLE_DEVICES}.`) ? APPLE_DEVICES : bundleIdentifier,
 				originName: name,
 				offsetMinutes: zoneOffsetMinutes(record.metadata.HKTimeZone, record.startDate.getTime()),

@@ -47,6 +47,32 @@ describe.each(STORES)('with %s', (_, createStore) => {
 	});
 });
 
+it.each([
+	['HealthKit', healthKitStore],
+	['Health Connect', healthConnectStore],
+])('reads HRV from %s first again after a write failed amid heart rate', async (_, createStore) => {
+	const backlog = times(6500, (i) => pulse(`p${i}`, at(1, 0) + i * 1000, 60));
+	const phone = await openPhone(createStore, { samples: [samples[0], ...backlog] });
+	const failLater = ({ sampleCount }) => sampleCount === 1001 && phone.failStatement(1);
+	await expect(phone.sync('manual', failLater)).rejects.toThrow('disk I/O error');
+	phone.store.add([samples[1]]);
+	const counts = [];
+	await phone.sync('manual', ({ sampleCount }) => counts.push(sampleCount));
+	expect(counts.slice(0, 2)).toEqual([0, 1]);
+});
+
+it('passes over a HealthKit quantity that is no number', async () => {
+	const odd = [rmssd('x', at(0, 5), NaN), pulse('y', at(0, 5), Infinity)];
+	const phone = await syncedPhone(healthKitStore, { samples: [...odd, ...samples] });
+	expect(await phone.ids()).toEqual(['a', 'b']);
+});
+
+it('stores a heart-rate record of more samples than fit one statement', async () => {
+	const series = times(9000, (i) => pulse('day', at(1, 0) + i * 1000, 60));
+	const phone = await syncedPhone(healthConnectStore, { samples: series });
+	expect(await phone.heartRateDays()).toMatchObject([{ count: 9000 }]);
+});
+
 it('runs one sync at a time, and counts each against the quota in turn', async () => {
 	const phone = await syncedPhone(localStore, { samples, isPremium: false });
 	const outcomes = await Promise.allSettled([phone.sync(), phone.sync()]);
