@@ -3,6 +3,7 @@ import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/format';
 import { checkAccess, connectHealth, readConnection } from '@/services/sync/connection';
 import { runSync, syncOnOpen } from '@/services/sync/run-sync';
+import { useImportStore } from '@/stores/import';
 import { useSyncProgress } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 import { useApp } from './useApp';
@@ -28,6 +29,7 @@ async function trackedSync(sync) {
 }
 
 async function syncByHand(app) {
+	if (useImportStore.getState().running) return showToast('Sync when the import has finished');
 	if (!(await checkAccess(app))) return router.navigate('/sync');
 	const { added } = await trackedSync(runSync(app, { trigger: 'manual', onProgress }));
 	if (!(await readConnection(app)).isConnected) {

@@ -1,5 +1,5 @@
 // Each slice of a file is a round trip to the browser's main process, whatever its size.
-const BLOCK_BYTES = 4 * 1024 * 1024;
+const BLOCK_BYTES = 1024 * 1024;
 
 /** Gives the screen a turn. A timer would be slowed to one a second in a tab that is not in view. */
 function nextTask() {

@@ -9,6 +9,8 @@ import { requireAllowance, spendAllowance } from '@/services/tier';
 
 const DAYS_PER_STEP = 120;
 
+const cancelled = () => new AppError('cancelled', 'Import cancelled. Nothing was changed.');
+
 async function readWholeFile(file, report) {
 	const source = createExportSource(file);
 	const hold = createSampleHold();
@@ -42,6 +44,13 @@ async function storeHeld(step, app, hold, report) {
 	return added;
 }
 
+async function readAndStore(app, file, report) {
+	await requireAllowance(app, 'manual_sync');
+	const { hold, unreadable } = await readWholeFile(file, report);
+	const added = await app.db.writeInSteps((step) => storeHeld(step, app, hold, report));
+	return { added, unreadable };
+}
+
 /**
  * Imports an Apple Health export, all or nothing. The file is read to its end, and is then stored
  * in one transaction that lets reads in and gives way to any save.
@@ -52,13 +61,19 @@ async function storeHeld(step, app, hold, report) {
 export function importExport(app, file, { signal, onProgress } = {}) {
 	function report(phase, fraction) {
 		onProgress?.({ phase, fraction });
-		if (signal?.aborted) throw new AppError('cancelled', 'Import cancelled. Nothing was changed.');
+		if (signal?.aborted) throw cancelled();
 	}
 
-	return app.syncQueue(async () => {
-		await requireAllowance(app, 'manual_sync');
-		const { hold, unreadable } = await readWholeFile(file, report);
-		const added = await app.db.writeInSteps((step) => storeHeld(step, app, hold, report));
-		return { added, unreadable };
+	return new Promise((resolve, reject) => {
+		// A first sync can hold the queue for minutes, and Cancel does not wait for that.
+		const stopWaiting = () => reject(cancelled());
+		if (signal?.aborted) stopWaiting();
+		signal?.addEventListener('abort', stopWaiting);
+		app
+			.syncQueue(() => {
+				signal?.removeEventListener('abort', stopWaiting);
+				return signal?.aborted ? null : readAndStore(app, file, report);
+			})
+			.then(resolve, reject);
 	});
 }

@@ -70,6 +70,13 @@ it('finds what changed behind an expired token, also at an instant split over pa
 	expect(mirror.ids().join(' ')).toBe('d1 d2 d4 d5 new t0 t1 t2 t3 t5 t6 t7');
 });
 
+it('does not take a moment in the background for a refusal of history', async () => {
+	const { mirror, failRead } = await unread(daily(40));
+	failRead(nativeError('PERMISSION_ERROR'), { after: 2 });
+	await mirror.catchUp();
+	expect(mirror.ids()).toHaveLength(40);
+});
+
 it('does not take hidden history or an emptied store for deletions', async () => {
 	const { mirror, phone, remove, expireTokens } = await synced(daily(40));
 	phone.earliestMs = at(30, 0);

@@ -44,20 +44,13 @@ function coverage(type, backfill, records, isLast) {
 }
 
 /** The next page of a backfill, and the `backfill` that is left (undefined when it is done). */
-export async function readBackfill(client, type, backfill, nowMs) {
+async function readPage(client, type, backfill, nowMs) {
 	let answer;
 	try {
 		answer = await readSpan(client, type, backfill);
 	} catch (error) {
-		// The library never says whether history was granted, so a refusal is the only sign.
-		const plainFromMs = nowMs - PLAIN_HISTORY_MS;
-		if (error.code === 'PERMISSION_ERROR' && backfill.fromMs < plainFromMs) {
-			return readBackfill(client, type, startBackfill(plainFromMs, nowMs), nowMs);
-		}
-		if (error.code === 'ARGUMENT_VALIDATION_ERROR' && backfill.pageToken) {
-			return readBackfill(client, type, startBackfill(backfill.fromMs, nowMs), nowMs);
-		}
-		throw error;
+		if (error.code !== 'ARGUMENT_VALIDATION_ERROR' || !backfill.pageToken) throw error;
+		return readPage(client, type, startBackfill(backfill.fromMs, nowMs), nowMs);
 	}
 	// Some devices end with an empty token instead of none.
 	const { records, pageToken } = answer;
@@ -67,4 +60,23 @@ export async function readBackfill(client, type, backfill, nowMs) {
 		snapshots,
 		backfill: pageToken ? { ...backfill, pageToken, edge } : undefined,
 	};
+}
+
+/**
+ * As `readPage`, falling back on recent days. The library never says whether history was granted,
+ * so a refusal is the only sign. A read from the background is refused too, so it counts only when
+ * it comes again after the store has just answered.
+ */
+export async function readBackfill(client, type, backfill, nowMs) {
+	const recent = startBackfill(nowMs - PLAIN_HISTORY_MS, nowMs);
+	const readUnlessRefused = () =>
+		readPage(client, type, backfill, nowMs).catch((error) => {
+			if (error.code === 'PERMISSION_ERROR' && backfill.fromMs < recent.fromMs) return null;
+			throw error;
+		});
+
+	const page = await readUnlessRefused();
+	if (page) return page;
+	const recentPage = await readPage(client, type, recent, nowMs);
+	return (await readUnlessRefused()) ?? recentPage;
 }

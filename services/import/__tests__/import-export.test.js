@@ -135,6 +135,21 @@ test('waits for a running sync', async () => {
 	expect(await allSummaries(app)).toHaveLength(1);
 });
 
+test('is cancelled at once while it waits for a sync, and never starts', async () => {
+	const app = await openInParis();
+	await connectHealth(app);
+	const release = app.health.hold();
+	const sync = runSync(app, { trigger: 'manual' });
+	const controller = new AbortController();
+	const options = { signal: controller.signal, onProgress: jest.fn() };
+	const importing = importExport(app, fileOf({ dayCount: 1 }), options);
+	controller.abort();
+	await expect(importing).rejects.toMatchObject({ code: 'cancelled' });
+	release();
+	await app.syncQueue(() => sync);
+	expect(options.onProgress).not.toHaveBeenCalled();
+});
+
 test('the database stays free while the file is read', async () => {
 	const app = await openInParis();
 	const file = fileOf({ dayCount: 1 });
