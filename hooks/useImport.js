@@ -7,14 +7,20 @@ import { showToast } from '@/stores/toast';
 import { useApp } from './useApp';
 import { useWrite } from './useWrite';
 
+const percentOf = (fraction) => Math.floor(fraction * 100);
+
 async function trackImport(app, file) {
 	const controller = new AbortController();
 	const cancel = () => controller.abort();
-	const onProgress = (progress) =>
+	// A large file reports a thousand times, and the screen shows whole percents.
+	function onProgress({ phase, fraction }) {
+		const { running } = useImportStore.getState();
+		if (running?.phase === phase && percentOf(running.fraction) === percentOf(fraction)) return;
 		useImportStore.setState({
-			running: { ...progress, fileName: file.name, cancel },
+			running: { phase, fraction, fileName: file.name, cancel },
 			outcome: null,
 		});
+	}
 	const allowSleep = app.keepAwake();
 	try {
 		onProgress({ phase: 'reading', fraction: 0 });
