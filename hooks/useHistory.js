@@ -19,24 +19,32 @@ function outlineOf({ dates, ...rest }) {
 	return { ...rest, days: batches.flatMap((batch) => batch.map((date) => ({ date, batch }))) };
 }
 
+function useDates(filter, count, options) {
+	const app = useApp();
+
+	// With the top days read beforehand and kept, the list opens whole.
+	async function queryFn({ client }) {
+		const found = await readHistoryDates(app, { filter, count });
+		const top = { filter, dates: found.dates.slice(0, DAYS_A_BATCH) };
+		await client.prefetchQuery({ ...queryOf(app, readHistoryDays, top), gcTime: Infinity });
+		return found;
+	}
+
+	return useRead(readHistoryDates, { filter, count }, { queryFn, gcTime: 0, ...options });
+}
+
+/** Keeps the top of History read while any tab is in view, without rendering the caller again. */
+export function useHistoryReadAhead() {
+	useDates('all', FIRST_COUNT, { notifyOnChangeProps: [] });
+}
+
 /**
  * The query for the `days` to list, each only a `date` and the `batch` of dates that it is read
  * with, and `showOlder` to make the list longer.
  */
 export function useHistoryOutline(filter) {
-	const app = useApp();
 	const [count, setCount] = useState(FIRST_COUNT);
-
-	// With the top days read beforehand, the list opens whole.
-	async function queryFn({ client }) {
-		const found = await readHistoryDates(app, { filter, count });
-		const dates = found.dates.slice(0, DAYS_A_BATCH);
-		await client.prefetchQuery(queryOf(app, readHistoryDays, { filter, dates }));
-		return found;
-	}
-
-	const options = { queryFn, select: outlineOf, placeholderData: keepPreviousData, gcTime: 0 };
-	const query = useRead(readHistoryDates, { filter, count }, options);
+	const query = useDates(filter, count, { select: outlineOf, placeholderData: keepPreviousData });
 	const showOlder = () => query.data.hasOlder && setCount(2 * query.data.days.length);
 	return { query, showOlder };
 }

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '@/components/ui/icon-button';
 import { fonts, palette } from '@/constants/palette';
 import { useExportCleanup } from '@/hooks/useExport';
+import { useHistoryReadAhead } from '@/hooks/useHistory';
 import { useReminderLifecycle } from '@/hooks/useReminderLifecycle';
 import { useAutoSync } from '@/hooks/useSync';
 import ScreenHeader from './ScreenHeader';
@@ -42,6 +43,7 @@ export default function TabShell() {
 	useAutoSync();
 	useReminderLifecycle();
 	useExportCleanup();
+	useHistoryReadAhead();
 
 	return (
 		<Tabs
