@@ -2,11 +2,17 @@ import { findBeats } from './beats';
 import { darkeningSlope } from './clean';
 import { bandPass } from './filter';
 import { judgeIntervals, summarizeIntervals } from './rules';
-import { asymmetryOf, compareShapes } from './shape';
-import { maskMistimed, steepestNear, timeOfSample, timingBand } from './timing';
+import { compareShapes, hasPulseShape } from './shape';
+import {
+	maskMistimed,
+	risesInStep,
+	steepestNear,
+	timeOfSample,
+	timingBand,
+	undoFramePull,
+} from './timing';
 
 const MIN_BEATS = 3;
-const MIN_ASYMMETRY = 0.45;
 /** A channel this bright has most of its pixels at their limit, which flattens the beats. */
 const CLIPPED_LEVEL = 254;
 const MAX_CLIPPED_SHARE = 0.25;
@@ -27,16 +33,17 @@ export function clippedShare(levels) {
  */
 export function readChannel(clockMs, levels, kind) {
 	if (clippedShare(levels) > MAX_CLIPPED_SHARE) return null;
-	const slope = darkeningSlope(clockMs, levels);
+	const { slope, steps } = darkeningSlope(clockMs, levels);
 	const found = findBeats(slope);
-	if (found.length < MIN_BEATS || asymmetryOf(slope, found) < MIN_ASYMMETRY) return null;
+	if (found.length < MIN_BEATS || !hasPulseShape(slope, found)) return null;
 
 	const smooth = bandPass(slope, timingBand(found, clockMs));
 	const positions = found.map((index) => steepestNear(smooth, index));
+	const timesMs = undoFramePull(positions.map(timeOfSample), clockMs);
 	const beats = compareShapes(smooth, positions).map(({ misfit, isSound }, index) => ({
-		timeMs: timeOfSample(positions[index]),
+		timeMs: timesMs[index],
 		misfit,
-		isSound,
+		isSound: isSound && !risesInStep(steps, positions[index]),
 	}));
 	const masked = kind === 'hrv_hr' ? maskMistimed(beats, clockMs) : beats;
 	return { ...summarizeIntervals(judgeIntervals(masked)), beats };

@@ -1,10 +1,12 @@
 import { SAMPLE_HZ, SAMPLE_MS } from './filter';
-import { middleOf } from './series';
+import { middleOf, peakBetween } from './series';
 
 /** The longest accepted interval, so that every stretch of this length holds a beat. */
 const STRETCH = 2 * SAMPLE_HZ;
 /** A change this many times steeper than a beat's is a step in exposure or a slip of the finger. */
 const STEP_RATIO = 2;
+/** A beat in a noisy recording can pass that ratio, but not this one. */
+const SURE_STEP_RATIO = 4;
 
 /** `values` at even times, by cubic Hermite interpolation. `clockMs` must rise strictly. */
 function resample(clockMs, values) {
@@ -38,17 +40,14 @@ export function stretchPeaks(samples) {
 	const count = Math.max(1, Math.floor(samples.length / STRETCH));
 	return Array.from({ length: count }, (_, stretch) => {
 		const end = stretch === count - 1 ? samples.length : (stretch + 1) * STRETCH;
-		let peak = 0;
-		for (let index = stretch * STRETCH; index < end; index++) {
-			if (samples[index] > peak) peak = samples[index];
-		}
-		return peak;
+		return peakBetween(samples, stretch * STRETCH, end);
 	});
 }
 
 /**
- * How fast one channel darkens, per even sample: each beat is a sharp positive spike. Steps in level
- * are capped here, since filters would otherwise spread them over the beats on both sides.
+ * `slope` is how fast one channel darkens, per even sample: each beat is a sharp positive spike. Steps
+ * in level are capped here, since filters would otherwise spread them over the beats on both sides.
+ * A capped step looks like a beat, so `steps` lists the samples that are surely one.
  */
 export function darkeningSlope(clockMs, values) {
 	const levels = resample(clockMs, values);
@@ -56,10 +55,13 @@ export function darkeningSlope(clockMs, values) {
 	for (let index = 0, count = slope.length; index < count; index++) {
 		slope[index] = levels[index] - levels[index + 1];
 	}
-	const cap = STEP_RATIO * middleOf(stretchPeaks(slope));
+	const beatPeak = middleOf(stretchPeaks(slope));
+	const cap = STEP_RATIO * beatPeak;
+	const steps = [];
 	for (let index = 0, count = slope.length; index < count; index++) {
-		if (slope[index] > cap) slope[index] = cap;
-		else if (slope[index] < -cap) slope[index] = -cap;
+		if (slope[index] <= cap && slope[index] >= -cap) continue;
+		if (Math.abs(slope[index]) > SURE_STEP_RATIO * beatPeak) steps.push(index);
+		slope[index] = Math.sign(slope[index]) * cap;
 	}
-	return slope;
+	return { slope, steps };
 }

@@ -2,6 +2,8 @@ import { middleOf } from './series';
 
 /** A late callback has caught up within this many frames; a dropped frame never does. */
 const CATCH_UP_FRAMES = 5;
+/** How far the estimate of a tick's earliest stamp can be off. */
+const EARLY_FRAMES = 0.2;
 const SMOOTHING_FRAMES = 10;
 const MIN_GAP_MS = 1;
 /** Pure callback jitter gives -0.5, and frames that are truly uneven give 0 or more. */
@@ -26,26 +28,32 @@ function isJittery(gapsMs, periodMs) {
 	return shared < JITTER_CORRELATION * power;
 }
 
-/** When the sensor's steady clock ticked for each frame, skipping the ticks of dropped frames. */
+/** Which tick of the sensor's steady clock exposed each frame, skipping those of dropped frames. */
 function sensorTicks(stampsMs, periodMs) {
 	const count = stampsMs.length;
-	const ticksMs = new Float64Array(count);
+	const ticks = new Float64Array(count);
+	let nearest = 0;
 	let earliestMs = 0;
 	for (let index = 0; index < count; index++) {
 		// Stamps are late but never early, so the next few frames bound when this one was exposed.
 		let boundMs = stampsMs[index];
 		for (let ahead = 1; ahead <= CATCH_UP_FRAMES && index + ahead < count; ahead++) {
-			boundMs = Math.min(boundMs, stampsMs[index + ahead] - ahead * periodMs);
+			const impliedMs = stampsMs[index + ahead] - ahead * periodMs;
+			if (impliedMs < boundMs) boundMs = impliedMs;
 		}
 		if (index === 0) {
 			earliestMs = boundMs;
 			continue;
 		}
-		const stepMs = Math.max(1, Math.round((boundMs - earliestMs) / periodMs)) * periodMs;
-		ticksMs[index] = ticksMs[index - 1] + stepMs;
-		earliestMs += stepMs + (boundMs - earliestMs - stepMs) / CATCH_UP_FRAMES;
+		const step = Math.max(1, Math.round((boundMs - earliestMs) / periodMs));
+		nearest += step;
+		earliestMs += step * periodMs;
+		// A very late frame just before a dropped one lies nearest to that one's tick, but too early.
+		const isTooEarly = stampsMs[index] < earliestMs - EARLY_FRAMES * periodMs;
+		ticks[index] = Math.max(ticks[index - 1] + 1, isTooEarly ? nearest - 1 : nearest);
+		earliestMs += (boundMs - earliestMs) / CATCH_UP_FRAMES;
 	}
-	return ticksMs;
+	return ticks;
 }
 
 /**
@@ -66,16 +74,18 @@ export function frameClock(timeMs) {
 	const periodMs = middleOf(pairsMs) / 2;
 	if (!isJittery(gapsMs, periodMs)) return stampsMs;
 
-	const ticksMs = sensorTicks(stampsMs, periodMs);
+	// Dropped frames stretch that middle, so the ticks that it counts give a truer period.
+	const tickMs = stampsMs[count - 1] / sensorTicks(stampsMs, periodMs)[count - 1];
+	const ticks = sensorTicks(stampsMs, tickMs);
 	const totalDelayMs = new Float64Array(count + 1);
 	for (let index = 0; index < count; index++) {
-		totalDelayMs[index + 1] = totalDelayMs[index] + stampsMs[index] - ticksMs[index];
+		totalDelayMs[index + 1] = totalDelayMs[index] + stampsMs[index] - ticks[index] * tickMs;
 	}
 	const clockMs = new Float64Array(count);
 	for (let index = 1; index < count; index++) {
 		const from = Math.max(0, index - SMOOTHING_FRAMES);
 		const to = Math.min(count, index + SMOOTHING_FRAMES + 1);
-		const atMs = ticksMs[index] + (totalDelayMs[to] - totalDelayMs[from]) / (to - from);
+		const atMs = ticks[index] * tickMs + (totalDelayMs[to] - totalDelayMs[from]) / (to - from);
 		clockMs[index] = Math.max(atMs, clockMs[index - 1] + MIN_GAP_MS);
 	}
 	return clockMs;

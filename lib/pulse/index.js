@@ -1,9 +1,10 @@
 import { hasLostTooMuch } from './blocks';
 import { clippedShare, readChannel } from './channel';
-import { frameClock, meanFrameMs } from './clock';
+import { frameClock } from './clock';
 import { isRateDoubtful } from './doubt';
 import { CHANNELS, isDark, isTooSlow, spanMs, tidyFrames } from './frames';
 import { MIN_INTERVALS, MIN_QUALITY, READING_MS } from './rules';
+import { usualMisfit } from './shape';
 
 export { READING_MS };
 
@@ -22,13 +23,12 @@ function channelsToTry(frames) {
 	return [...whole, ...CHANNELS.filter((name) => !whole.includes(name))];
 }
 
-function judge(reading, kind, frameMs) {
-	if (!reading) return discard('no_pulse');
+function judge(reading, kind, clockMs) {
 	const { beats, ...figures } = reading;
 	const { qualityScore, rrIntervalsMs } = figures;
 	if (qualityScore < MIN_QUALITY) return discard('unsteady', qualityScore);
 	if (rrIntervalsMs.length < MIN_INTERVALS[kind]) return discard('too_few_beats', qualityScore);
-	if (isRateDoubtful(beats, figures, frameMs)) return discard('unsteady', qualityScore);
+	if (isRateDoubtful(beats, figures, clockMs)) return discard('unsteady', qualityScore);
 	return { valid: true, ...figures, ...(kind === 'hr_only' && { rmssdMs: null, sdnnMs: null }) };
 }
 
@@ -50,8 +50,13 @@ export function analyzePulse(recording, kind) {
 
 	const clockMs = frameClock(frames.timeMs);
 	let closest = discard('no_pulse');
+	let leastMisfit = Infinity;
 	for (const channel of channelsToTry(frames)) {
-		const result = judge(readChannel(clockMs, frames[channel], kind), kind, meanFrameMs(clockMs));
+		const reading = readChannel(clockMs, frames[channel], kind);
+		// Noise inflates RMSSD, so a channel cannot stand in for a cleaner one that failed.
+		if (!reading || (kind === 'hrv_hr' && usualMisfit(reading.beats) > leastMisfit)) continue;
+		leastMisfit = usualMisfit(reading.beats);
+		const result = judge(reading, kind, clockMs);
 		if (result.valid) {
 			const likeliestFirst = [channel, ...CHANNELS.filter((other) => other !== channel)];
 			return hasLostTooMuch(frames, kind, likeliestFirst) ? discard('pulse_lost') : result;

@@ -8,6 +8,15 @@ export function sampleAt(samples, position) {
 	return samples[index] + (position - index) * (samples[index + 1] - samples[index]);
 }
 
+/** The largest of `samples` from index `from` up to, but not at, `to`; 0 if none is larger. */
+export function peakBetween(samples, from, to) {
+	let peak = 0;
+	for (let index = from, end = Math.min(to, samples.length); index < end; index++) {
+		if (samples[index] > peak) peak = samples[index];
+	}
+	return peak;
+}
+
 /** The upper median of the array `values`, which is left in its order; undefined when it is empty. */
 export function middleOf(values) {
 	const copy = values.slice();
