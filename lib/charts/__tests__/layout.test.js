@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { dayNumber, shiftDay } from '@/lib/days';
 import { dayAxis, roundTicks } from '../axes';
 import { dayChart } from '../days';
-import { layoutChart, nearestX } from '../layout';
+import { dotPaths, layoutChart, nearestX } from '../layout';
 
 const FROM = '2026-03-05';
 const TO = '2026-03-11';
@@ -81,4 +81,17 @@ test('the day axis names each day of a week, and four dates of a longer range', 
 	const labels = (from) => dayAxis(from, TO).ticks.map(({ label }) => label);
 	expect(labels(FROM)).toEqual(['Thu', 'Fri', 'Sat', 'Sun', 'Mon', 'Tue', 'Wed']);
 	expect(labels('2026-02-10')).toEqual(['Feb 12', 'Feb 21', 'Mar 2', 'Mar 11']);
+});
+
+test('dots make one path for each colour, with a whole circle around each point', () => {
+	const dots = [
+		{ x: 10, y: 20, color: 'red' },
+		{ x: 30, y: 40, color: 'blue' },
+		{ x: 50, y: 60, color: 'red' },
+	];
+	const circle = 'm-2 0a2 2 0 1 0 4 0a2 2 0 1 0 -4 0';
+	expect(dotPaths({ dots, radius: 2 })).toEqual([
+		{ color: 'red', path: `M10.0 20.0${circle}M50.0 60.0${circle}` },
+		{ color: 'blue', path: `M30.0 40.0${circle}` },
+	]);
 });
