@@ -63,6 +63,19 @@ export function createTransactions(connection) {
 	const step = (part) => undoneOnFailure(() => (isIntact ? part(sql) : Promise.reject(UNDONE)));
 
 	/**
+	 * A large commit is followed by a checkpoint, which needs as much room again. A browser that has
+	 * none fails the COMMIT itself though all is saved, so the two are kept apart.
+	 */
+	async function commitSteps() {
+		try {
+			await sql.exec('PRAGMA wal_autocheckpoint = 0; COMMIT');
+			isOpen = false;
+		} finally {
+			await sql.exec('PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint').catch(() => {});
+		}
+	}
+
+	/**
 	 * One transaction made of the parts that `task(step)` passes to `step(part)`. Reads run between
 	 * them, and see what is done so far. A write undoes it all, and `task` is then run again from its
 	 * start. Only one may be under way.
@@ -75,10 +88,7 @@ export function createTransactions(connection) {
 				isIntact = true;
 			});
 			const result = await task(step);
-			await step(async () => {
-				await sql.exec('COMMIT');
-				isOpen = false;
-			});
+			await step(commitSteps);
 			return result;
 		} catch (error) {
 			if (error === UNDONE) return transactInSteps(task);

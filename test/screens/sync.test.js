@@ -3,6 +3,7 @@ import { readHrvSource } from '@/db/hrv-source';
 import { createLocalHealthSource } from '@/devices/health/local';
 import { connectHealth } from '@/services/sync/connection';
 import { runSync } from '@/services/sync/run-sync';
+import { useImportStore } from '@/stores/import';
 import { useSyncProgress } from '@/stores/sync';
 import { at, rmssd, sdnn, TODAY } from '@/test/health/samples';
 import { healthKitStore } from '@/test/health/stores';
@@ -139,4 +140,14 @@ test("the chosen HRV source gives the morning's value, until Automatic is chosen
 
 	await press(/^Automatic/, 'radio');
 	expect(await today()).toMatchObject({ chosenOrigin: null, morningHrvMs: 40 });
+});
+
+test('"Sync now" during an import says so, and does not queue behind it', async () => {
+	const app = await connectedApp({ samples: TWO_SAMPLES, premium: true });
+	await show(app);
+	useImportStore.setState({ running: { phase: 'reading', fraction: 0 } });
+	await press('Sync now');
+	useImportStore.setState({ running: null });
+	expect(screen.getByText('Sync when the import has finished')).toBeOnTheScreen();
+	expect(app.health.calls.readSince).toBe(1);
 });

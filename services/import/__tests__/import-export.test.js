@@ -121,6 +121,23 @@ test('a failure at any statement changes nothing, and the next try works', async
 	await expectSummariesFresh(app);
 });
 
+test('is not called a failure when only the checkpoint after it finds no room', async () => {
+	const connection = await openMemoryDatabase();
+	const app = await openInParis({ connection });
+	const { execAsync } = connection;
+	// As in a browser, where the error of an automatic checkpoint comes out of the COMMIT.
+	connection.execAsync = async (source) => {
+		await execAsync(source);
+		const [{ wal_autocheckpoint: pages }] = await connection.getAllAsync(
+			'PRAGMA wal_autocheckpoint'
+		);
+		if (source.includes('wal_checkpoint') || (source.includes('COMMIT') && pages > 0))
+			throw new Error('QuotaExceededError');
+	};
+	expect(totalOf((await importExport(app, fileOf({ dayCount: 1 }))).added)).toBe(19);
+	expect(await allSummaries(app)).toHaveLength(1);
+});
+
 test('waits for a running sync', async () => {
 	const app = await openInParis();
 	await connectHealth(app);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { HOUR_MS } from '@/lib/days';
+import { expectSummariesFresh } from '@/test/data';
 import { asleep, at, pastWeek, pulse, resting, rmssd } from '@/test/health/samples';
 import { healthKitStore, STORES } from '@/test/health/stores';
 import { openPhone, syncedPhone } from '@/test/health/sync-app';
@@ -89,7 +90,7 @@ describe.each(STORES)('with %s', (_, createStore) => {
 	});
 });
 
-it('loses nothing when any one statement of a sync fails', async () => {
+it('loses nothing, and leaves no summary stale, when any one statement of a sync fails', async () => {
 	const later = [...pastWeek(rmssd, 50), ...MAKERS.map((make, i) => make(`n${i}`, at(0, 5), 50))];
 	async function phoneWithNews() {
 		const phone = await syncedPhone(healthKitStore, { samples: OLDEST, isPremium: false });
@@ -108,7 +109,10 @@ it('loses nothing when any one statement of a sync fails', async () => {
 		phone.failStatement(failures + 1);
 		hasFailed = await sync();
 		// The free tier's one manual sync is still there.
-		if (hasFailed) await phone.sync();
+		if (hasFailed) {
+			await expectSummariesFresh(phone.app);
+			await phone.sync();
+		}
 		expect(await phone.contents()).toEqual(expected);
 		await phone.app.db.close();
 	}
