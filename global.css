@@ -5,3 +5,8 @@
 html {
 	background: theme(colors.background);
 }
+
+/* As on a phone, an icon keeps its size beside long text. */
+svg {
+	flex-shrink: 0;
+}

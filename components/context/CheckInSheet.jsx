@@ -21,7 +21,7 @@ function CheckInForm({ night, yesterday }) {
 		resolver: zodResolver(contextFormSchema),
 		defaultValues: formValuesOf({ ...yesterday, sleepHours, sleepQuality }),
 	});
-	const onSave = form.handleSubmit((values) => save.run({ ...values, date }));
+	const onSave = form.handleSubmit((values) => save.run({ ...values, date }), save.reset);
 	return (
 		<Sheet title={TITLE} onSave={onSave} saving={save.isPending} error={save.error}>
 			<SleepFields form={form} title="Last night's sleep" date={date} />

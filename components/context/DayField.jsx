@@ -24,7 +24,7 @@ export default function DayField({ date, onPick, ...calendar }) {
 					Keyboard.dismiss();
 					setUnfolded(!isUnfolded);
 				}}
-				className="min-h-12 flex-row items-center gap-2 rounded-card border border-border bg-card px-3 active:opacity-70"
+				className="min-h-12 flex-row items-center gap-2 rounded-card border border-border bg-card px-3 py-2 active:opacity-70"
 			>
 				<CalendarDays size={20} color={palette.accent} />
 				<Text className="flex-1">{format.day(date)}</Text>

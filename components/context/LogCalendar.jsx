@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import Calendar from 'react-native-calendars/src/calendar';
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
@@ -25,7 +25,9 @@ function MonthHeader({ month, addMonth, minDate, maxDate }) {
 					disabled={shown <= minDate.slice(0, 7)}
 					onPress={() => addMonth(-1)}
 				/>
-				<Text variant="strong">{formatDate(`${shown}-01`, 'MMMM yyyy')}</Text>
+				<Text variant="strong" capped>
+					{formatDate(`${shown}-01`, 'MMMM yyyy')}
+				</Text>
 				<IconButton
 					label="Next month"
 					icon={ChevronRight}
@@ -35,12 +37,7 @@ function MonthHeader({ month, addMonth, minDate, maxDate }) {
 			</View>
 			<View aria-hidden className="flex-row pb-1">
 				{WEEKDAYS.map((weekday) => (
-					<Text
-						key={weekday}
-						variant="caption"
-						maxFontSizeMultiplier={1.3}
-						className="flex-1 text-center"
-					>
+					<Text key={weekday} variant="caption" capped className="flex-1 text-center">
 						{weekday}
 					</Text>
 				))}
@@ -63,7 +60,7 @@ function DayCell({ date, minDate, maxDate, marking: { selected, marked } = {}, o
 				isClosed && 'opacity-30'
 			)}
 		>
-			<Text maxFontSizeMultiplier={1.3}>{date.day}</Text>
+			<Text capped>{date.day}</Text>
 			{marked && (
 				<View
 					className={cn(

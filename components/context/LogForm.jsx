@@ -32,7 +32,7 @@ export default function LogForm({ entry, entryDates, firstDay, carried, onOpenDa
 	});
 	const hasChanges = form.formState.isDirty || Boolean(carried);
 	const [wantedDate, setWantedDate] = useState(null);
-	const onSave = form.handleSubmit((values) => save.run({ ...values, date }));
+	const onSave = form.handleSubmit((values) => save.run({ ...values, date }), save.reset);
 
 	function pickDay(picked) {
 		if (picked === date) return;

@@ -22,8 +22,7 @@ export default function NewTagField({ form, onAdd }) {
 			<Button
 				label="Add your own tag"
 				icon={Plus}
-				variant="link"
-				className="self-start px-0"
+				variant="inline"
 				onPress={() => setTyping(true)}
 			/>
 		);

@@ -3,9 +3,8 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
+import SyncProgress from '@/components/sync/SyncProgress';
 import Button from '@/components/ui/button';
-import Text from '@/components/ui/text';
-import { formatCount } from '@/lib/format';
 import { useSyncProgress } from '@/stores/sync';
 
 export default function Actions({ onSync }) {
@@ -30,11 +29,7 @@ export default function Actions({ onSync }) {
 					onPress={() => router.navigate('/log')}
 				/>
 			</View>
-			{progress && (
-				<Text variant="caption" className="text-center">
-					Syncing: {formatCount(progress.sampleCount, 'sample')} read
-				</Text>
-			)}
+			<SyncProgress progress={progress} />
 		</View>
 	);
 }

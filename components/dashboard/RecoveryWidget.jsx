@@ -22,7 +22,7 @@ export default function RecoveryWidget({ day }) {
 				role="button"
 				aria-label={`${spoken}. Show how it is worked out`}
 				className="mb-2 rounded-full active:opacity-70"
-				onPress={() => router.push('/score')}
+				onPress={() => router.navigate('/score')}
 			>
 				<ScoreRing score={day.score} progress={progress} />
 			</Pressable>

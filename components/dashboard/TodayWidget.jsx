@@ -20,10 +20,10 @@ function MetricRow({ icon, title, reading, value, unit, href }) {
 			value={
 				<Text variant="number" className="text-2xl">
 					{formatWhole(value)}
-					<Text variant="secondary"> {unit}</Text>
+					<Text variant="secondary" capped>{` ${unit}`}</Text>
 				</Text>
 			}
-			onPress={() => router.push(href)}
+			onPress={() => router.navigate(href)}
 		>
 			{reading && <CheckBadge reading={reading} />}
 		</ListRow>

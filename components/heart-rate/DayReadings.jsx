@@ -41,7 +41,7 @@ export default function DayReadings({ readings }) {
 					title={time(reading.timeOfDayMs)}
 					detail={detailOf(reading)}
 					value={<Text variant="strong">{formatWhole(reading.heartRateBpm, 'bpm')}</Text>}
-					onPress={() => router.push(`/reading?id=${reading.id}`)}
+					onPress={() => router.navigate(`/reading?id=${reading.id}`)}
 				>
 					<CheckBadge reading={reading} />
 				</ListRow>

@@ -11,7 +11,7 @@ export default function DayStepper({ date, today, onChange }) {
 	const isToday = date === today;
 	return (
 		<View className="flex-row items-center">
-			<Text variant="title" className="min-w-0 flex-1" aria-live="polite">
+			<Text variant="title" capped className="min-w-0 flex-1" aria-live="polite">
 				{formatDay(date, today)}
 			</Text>
 			<IconButton

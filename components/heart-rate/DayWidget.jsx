@@ -32,7 +32,7 @@ export default function DayWidget({ day, isToday }) {
 	}
 	return (
 		<Widget>
-			<View className="flex-row gap-2">
+			<View className="flex-row flex-wrap gap-x-3 gap-y-2">
 				<Stat label="Minimum" value={formatWhole(figures.minBpm)} detail="bpm" />
 				<Stat label="Mean" value={formatWhole(figures.meanBpm)} detail="bpm" />
 				<Stat label="Maximum" value={formatWhole(figures.maxBpm)} detail="bpm" />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import SignalBars from '@/components/ui/signal-bars';
 import Text from '@/components/ui/text';
 import { evidenceLabel } from '@/lib/impact/wording';
 
@@ -8,19 +9,7 @@ const STRENGTH = { collecting: 0, unclear: 1, early: 2, consistent: 3 };
 export default function EvidenceMeter({ line, color }) {
 	return (
 		<View className="shrink flex-row items-center gap-1.5">
-			<View aria-hidden className="flex-row items-end gap-0.5">
-				{[1, 2, 3].map((step) => (
-					<View
-						key={step}
-						className="w-[3px] rounded-full"
-						style={{
-							height: 3 + 3 * step,
-							backgroundColor: color,
-							opacity: step <= STRENGTH[line.evidence] ? 1 : 0.3,
-						}}
-					/>
-				))}
-			</View>
+			<SignalBars count={STRENGTH[line.evidence]} color={color} />
 			<Text className="shrink text-sm" style={{ color }}>
 				{evidenceLabel(line)}
 			</Text>

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Pressable, View } from 'react-native';
 import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { formatSigned } from '@/lib/format';
 import { factorLabel } from '@/lib/impact/factors';
 import { describeSides, signedPercent } from '@/lib/impact/wording';
@@ -24,9 +25,9 @@ function Result({ row, reach }) {
 	);
 }
 
-function PlainChange({ row }) {
+function PlainChange({ row, className }) {
 	return (
-		<View className="items-end">
+		<View className={className}>
 			<Text className="font-semibold text-lg leading-6" style={{ color: toneOf(row) }}>
 				{signedPercent(row.meanChange)}
 			</Text>
@@ -38,6 +39,8 @@ function PlainChange({ row }) {
 /** One factor of the table: its result, or its progress when it has none or it is locked. */
 export default function ImpactRow({ row, reach, isLocked, onPress }) {
 	const hasResult = row.effect != null;
+	const isCramped = useIsCramped();
+	const End = isLocked ? Lock : ChevronRight;
 	return (
 		<Pressable
 			role="button"
@@ -48,10 +51,12 @@ export default function ImpactRow({ row, reach, isLocked, onPress }) {
 				<View className="min-w-0 flex-1">
 					<Text variant="strong">{factorLabel(row.tag)}</Text>
 					<Text variant="caption">{describeSides(row)}</Text>
+					{hasResult && isCramped && (
+						<PlainChange row={row} className="flex-row flex-wrap items-baseline gap-x-2" />
+					)}
 				</View>
-				{hasResult && <PlainChange row={row} />}
-				{isLocked && <Lock size={16} color={palette.muted} />}
-				<ChevronRight size={18} color={palette.muted} />
+				{hasResult && !isCramped && <PlainChange row={row} className="items-end" />}
+				<End size={18} color={palette.muted} />
 			</View>
 			{hasResult ? <Result row={row} reach={reach} /> : <TagProgress row={row} />}
 		</Pressable>

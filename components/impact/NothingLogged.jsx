@@ -9,7 +9,7 @@ export default function NothingLogged({ title }) {
 			icon={NotebookPen}
 			title={title}
 			text={`Log what you do and measure each morning. A habit gets its first result after ${MIN_DAYS} days with it and ${MIN_DAYS} without.`}
-			action={{ label: 'Log your day', onPress: () => router.push('/log') }}
+			action={{ label: 'Log your day', onPress: () => router.navigate('/log') }}
 		/>
 	);
 }

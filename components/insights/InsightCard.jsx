@@ -24,8 +24,8 @@ export default function InsightCard({ insight, className }) {
 	const { label, icon: Icon } = METRICS[metric];
 	const dismiss = useDismissInsight();
 	return (
-		<View className={cn('items-start gap-1 px-4', tag ? 'pb-1' : 'pb-4', className)}>
-			<View className="-mb-2 -mr-3 flex-row items-center gap-2 self-stretch">
+		<View className={cn('gap-1 px-4', tag ? 'pb-1' : 'pb-4', className)}>
+			<View className="-mb-2 -mr-3 flex-row items-center  gap-2">
 				<Icon size={16} color={palette.accent} />
 				<Text variant="caption" className="flex-1">
 					{label}
@@ -38,16 +38,11 @@ export default function InsightCard({ insight, className }) {
 					onPress={() => dismiss.run(insight)}
 				/>
 			</View>
-			<Text variant="heading" className="max-w-full">
-				{title}
-			</Text>
-			<Text variant="secondary" className="max-w-full">
-				{body}
-			</Text>
+			<Text variant="heading">{title}</Text>
+			<Text variant="secondary">{body}</Text>
 			{tag ? (
 				<Button
-					variant="link"
-					className="min-h-11 px-0"
+					variant="inline"
 					label="See the evidence"
 					onPress={() => router.navigate({ pathname: '/impact', params: { tag } })}
 				/>

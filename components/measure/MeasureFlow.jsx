@@ -10,12 +10,20 @@ const choiceOf = (kind) => KIND_CHOICES.find((choice) => choice.kind === kind) ?
 export default function MeasureFlow({ askedKind }) {
 	const [choice, setChoice] = useState(choiceOf(askedKind));
 	const [draft, setDraft] = useState(null);
+	const [isRepeat, setRepeat] = useState(false);
 
-	if (draft) return <ResultSheet draft={draft} onMeasureAgain={() => setDraft(null)} />;
+	function measureAgain() {
+		setDraft(null);
+		setRepeat(true);
+	}
+
+	if (draft) return <ResultSheet draft={draft} onMeasureAgain={measureAgain} />;
+	// Cancel would lie where "Save and measure again" was, under the second tap of a double tap.
+	const cancel = isRepeat ? null : () => setChoice(null);
 	return (
-		<Sheet title={choice?.title ?? 'Measure'}>
+		<Sheet title={choice?.title ?? 'Measure'} page={choice?.kind}>
 			{choice ? (
-				<Capture kind={choice.kind} onReading={setDraft} onCancel={() => setChoice(null)} />
+				<Capture kind={choice.kind} onReading={setDraft} onCancel={cancel} />
 			) : (
 				<KindChooser onChoose={setChoice} />
 			)}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Banner from '@/components/ui/banner';
+import Headline from '@/components/ui/headline';
 import Text from '@/components/ui/text';
 import { formatWhole } from '@/lib/format';
 import { formatRateRange } from '@/lib/reading-display';
@@ -29,13 +30,7 @@ export default function ReadingFigures({ reading }) {
 	const [headline, ...others] = figuresOf(reading);
 	return (
 		<>
-			<View accessible className="items-center">
-				<Text variant="secondary">{headline.label}</Text>
-				<Text variant="display">
-					{headline.value}
-					<Text className="text-xl text-muted"> {headline.unit}</Text>
-				</Text>
-			</View>
+			<Headline {...headline} />
 			{needsCheck(reading) && (
 				<Banner
 					tone="warning"

@@ -67,8 +67,8 @@ export default function Onboarding() {
 			icon={Stethoscope}
 			title="Not medical advice"
 			paragraphs={[DISCLAIMER, EMERGENCY_ADVICE]}
+			consent={{ label: 'I understand', onPress: () => settings.run({ disclaimerAccepted: true }) }}
 		>
-			<Button label="I understand" onPress={() => settings.run({ disclaimerAccepted: true })} />
 			{back}
 		</Step>
 	);

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import Button from '@/components/ui/button';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
@@ -7,20 +8,27 @@ import { cn } from '@/lib/cn';
 
 const STEP_COUNT = 5;
 
-/** One page of onboarding: a picture or `icon`, its words, where it stands, and `children` as its buttons. */
-export default function Step({ index, picture, icon: Icon, title, paragraphs, children }) {
+/**
+ * One page of onboarding: a picture or `icon`, its words, where it stands, and `children` as its
+ * buttons. A `consent` button goes under the words, where a double tap on Next cannot reach it.
+ */
+export default function Step({ index, picture, icon: Icon, title, paragraphs, consent, children }) {
+	const across = Math.min(128, 0.15 * useWindowDimensions().height);
 	return (
 		<SafeAreaView edges={['top']} style={{ flex: 1 }}>
-			<Screen padding={24}>
+			<Screen padding={24} page={index}>
 				<View className="grow items-center justify-center gap-4 py-4">
 					<View aria-hidden className="mb-4 w-full items-center">
 						{picture ?? (
-							<View className="h-32 w-32 items-center justify-center rounded-full bg-card">
-								<Icon size={56} strokeWidth={1.25} color={palette.accent} />
+							<View
+								className="items-center justify-center rounded-full bg-card"
+								style={{ width: across, height: across }}
+							>
+								<Icon size={0.44 * across} strokeWidth={1.25} color={palette.accent} />
 							</View>
 						)}
 					</View>
-					<Text variant="title" className="text-center text-2xl">
+					<Text variant="title" capped className="text-center text-2xl">
 						{title}
 					</Text>
 					{paragraphs.map((text) => (
@@ -28,6 +36,7 @@ export default function Step({ index, picture, icon: Icon, title, paragraphs, ch
 							{text}
 						</Text>
 					))}
+					{consent && <Button className="self-stretch" {...consent} />}
 				</View>
 				<View
 					accessible
@@ -42,7 +51,7 @@ export default function Step({ index, picture, icon: Icon, title, paragraphs, ch
 						/>
 					))}
 				</View>
-				<View className="min-h-[104px] gap-2">{children}</View>
+				<View className={cn('min-h-[104px] gap-2', consent && 'justify-end')}>{children}</View>
 			</Screen>
 		</SafeAreaView>
 	);

@@ -11,7 +11,7 @@ const BENEFITS = [
 		icon: HeartPulse,
 		color: palette.low,
 		title: 'Unlimited readings and syncs',
-		detail: 'Plus guided heart rate tests',
+		detail: 'Plus guided heart rate series',
 	},
 	{
 		icon: Coffee,

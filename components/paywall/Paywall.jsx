@@ -20,7 +20,7 @@ export default function Paywall({ reason }) {
 	return (
 		<Sheet title="Premium">
 			<View className="gap-1">
-				<Text variant="title" className="text-2xl">
+				<Text variant="title" capped className="text-2xl">
 					{hadPremium ? 'You have Premium' : 'Understand your recovery'}
 				</Text>
 				{reason && !hadPremium ? <Text variant="secondary">{reason}</Text> : null}
@@ -28,8 +28,8 @@ export default function Paywall({ reason }) {
 			<Benefits />
 			{hadPremium ? <SubscriptionSection /> : <Offer billing={billing} />}
 			<View className="-my-2 flex-row flex-wrap justify-center gap-x-2">
-				<Button {...LINK} label="Terms of use" onPress={() => router.push('/terms')} />
-				<Button {...LINK} label="Privacy policy" onPress={() => router.push('/privacy')} />
+				<Button {...LINK} label="Terms of use" onPress={() => router.navigate('/terms')} />
+				<Button {...LINK} label="Privacy policy" onPress={() => router.navigate('/privacy')} />
 				{billing.manage && !hadPremium && (
 					<Button {...LINK} label="Manage subscription" onPress={billing.manage} />
 				)}

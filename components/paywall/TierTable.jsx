@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import Text from '@/components/ui/text';
 import Widget from '@/components/ui/widget';
+import { useIsCramped } from '@/hooks/useIsCramped';
+import { cn } from '@/lib/cn';
 import { limitsOf } from '@/lib/tiers';
 
 const FREE = limitsOf(false);
@@ -12,18 +14,22 @@ const ROWS = [
 	['History', `${FREE.historyDays} days`, 'All'],
 	['Insights', `${FREE.insights} a day`, 'All'],
 	['Lifestyle impact', 'No', 'Yes'],
-	['Guided tests', 'No', 'Yes'],
+	['Guided series', 'No', 'Yes'],
 	['Export', 'No', 'Yes'],
 ];
 
 export default function TierTable() {
+	// With large text a feature's name takes a line of its own, above its two values.
+	const columns = useIsCramped()
+		? { feature: 'w-full', free: 'grow', premium: 'text-right' }
+		: { feature: 'flex-1', free: 'w-[24%] text-right', premium: 'w-[30%] text-right' };
 	return (
 		<Widget title="Free and Premium">
 			<View aria-hidden className="flex-row justify-end">
-				<Text variant="caption" className="w-[24%] text-right">
+				<Text variant="caption" className={columns.free}>
 					Free
 				</Text>
-				<Text className="w-[30%] text-right font-semibold text-xs text-link">Premium</Text>
+				<Text className={cn('font-semibold text-xs text-link', columns.premium)}>Premium</Text>
 			</View>
 			{ROWS.map(([feature, free, premium]) => (
 				<View
@@ -31,13 +37,13 @@ export default function TierTable() {
 					accessible
 					role="group"
 					aria-label={`${feature}. Free: ${free}. Premium: ${premium}.`}
-					className="flex-row"
+					className="flex-row flex-wrap"
 				>
-					<Text className="w-[46%] text-sm">{feature}</Text>
-					<Text variant="secondary" className="w-[24%] text-right">
+					<Text className={cn('text-sm', columns.feature)}>{feature}</Text>
+					<Text variant="secondary" className={columns.free}>
 						{free}
 					</Text>
-					<Text className="w-[30%] text-right font-medium text-sm">{premium}</Text>
+					<Text className={cn('font-medium text-sm', columns.premium)}>{premium}</Text>
 				</View>
 			))}
 			<Text variant="caption">

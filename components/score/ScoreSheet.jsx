@@ -10,7 +10,8 @@ import Widget from '@/components/ui/widget';
 import { SHORT_DISCLAIMER } from '@/constants/disclaimer';
 import { useScoreExplanation } from '@/hooks/useDashboard';
 import { useFormat } from '@/hooks/useFormat';
-import { formatSigned, formatWhole } from '@/lib/format';
+import { usePaywall } from '@/hooks/usePaywall';
+import { formatCount, formatSigned, formatWhole } from '@/lib/format';
 import { MEASURE_LABELS, sourceNameOf } from '@/lib/readings';
 import { BASE_POINTS } from '@/lib/recovery/score';
 import { describeDay } from '@/lib/recovery/words';
@@ -28,6 +29,7 @@ function comparisonOf({ today, baseline, reading }, unit) {
 
 function Explanation({ day }) {
 	const format = useFormat();
+	const openPaywall = usePaywall();
 	const { score, points, hrv, restingHr, sleep } = day;
 	const { title, text, progress } = describeDay(day);
 	const signed = (part) => points && <Text variant="strong">{formatSigned(points[part])}</Text>;
@@ -61,7 +63,7 @@ function Explanation({ day }) {
 					value={signed('sleep')}
 				/>
 			</Widget>
-			{mornings.length > 0 && (
+			{mornings.length + day.lockedMornings > 0 && (
 				<Widget title="Readings used" flush>
 					{mornings.map(({ date, timeOfDayMs, value, readingId }) => (
 						<ListRow
@@ -71,6 +73,14 @@ function Explanation({ day }) {
 							onPress={() => router.replace(`/reading?id=${readingId}`)}
 						/>
 					))}
+					{day.lockedMornings > 0 && (
+						<ListRow
+							locked
+							title={formatCount(day.lockedMornings, 'earlier morning')}
+							detail="It counts toward your usual. Premium shows it."
+							onPress={() => openPaywall({ reason: 'Your complete history is part of Premium.' })}
+						/>
+					)}
 				</Widget>
 			)}
 			<Text variant="caption">

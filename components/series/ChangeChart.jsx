@@ -27,7 +27,7 @@ export default function ChangeChart({ from, to, trends }) {
 
 	return (
 		<Widget title="Change from the first reading">
-			<View className="flex-row gap-3">
+			<View className="flex-row flex-wrap gap-3">
 				{trends.map(({ label, count, medianBpm }) => (
 					<Stat
 						key={label}

@@ -17,7 +17,7 @@ export default function SeriesFlow({ kind }) {
 	const { title, steps } = SERIES[kind];
 
 	return (
-		<Sheet title={title} error={saveError}>
+		<Sheet title={title} error={saveError} page={phase.name}>
 			{phase.name === 'intro' && (
 				<SeriesIntro kind={kind} onStart={run.start} onResume={run.resume} />
 			)}

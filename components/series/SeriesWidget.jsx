@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Lock from 'lucide-react-native/icons/lock';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Wind from 'lucide-react-native/icons/wind';
 import ListRow from '@/components/ui/list-row';
 import Widget from '@/components/ui/widget';
-import { palette } from '@/constants/palette';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useIsPremium } from '@/hooks/useSettings';
 import { SERIES, SERIES_LOCKED } from '@/lib/series';
@@ -33,7 +31,7 @@ export default function SeriesWidget() {
 					title={title}
 					detail={about}
 					aria-label={`${title}. ${about}${isPremium ? '' : ', premium'}`}
-					value={isPremium ? null : <Lock size={16} color={palette.muted} />}
+					locked={!isPremium}
 					onPress={() => choose(kind)}
 				/>
 			))}

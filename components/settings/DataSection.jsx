@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import ListRow from '@/components/ui/list-row';
@@ -20,7 +19,8 @@ export default function DataSection() {
 	return (
 		<Widget flush title="Your data">
 			<ListRow
-				icon={isPremium ? Share : Lock}
+				icon={Share}
+				locked={!isPremium}
 				title="Export"
 				detail={`A PDF summary or CSV${isPremium ? '' : ', with Premium'}`}
 				onPress={isPremium ? openExport : unlock}

@@ -44,6 +44,7 @@ export default function ReminderSheet() {
 				returnKeyType="done"
 				onSubmitEditing={save}
 			/>
+			<Button label="Set reminder" busy={write.isPending} onPress={save} />
 			{shownTime && (
 				<Button label="Turn reminder off" variant="secondary" onPress={() => write.run(null)} />
 			)}

@@ -8,10 +8,10 @@ import { useDemo } from '@/hooks/useDemo';
 import { useIsImporting } from '@/hooks/useImport';
 import { useConnectHealth, useSyncNow } from '@/hooks/useSync';
 import { useOpenHealthSettings } from '@/hooks/useSyncStatus';
-import { formatCount } from '@/lib/format';
 import { useSyncProgress } from '@/stores/sync';
 import { describeConnection } from './connection-copy';
 import Steps from './Steps';
+import SyncProgress from './SyncProgress';
 
 export default function ConnectionCard({ status }) {
 	const { label, color, text, steps, actions } = describeConnection(status);
@@ -49,11 +49,7 @@ export default function ConnectionCard({ status }) {
 			{actions.map((action, index) => (
 				<Button key={action} variant={index === 0 ? 'primary' : 'secondary'} {...buttons[action]} />
 			))}
-			{progress ? (
-				<Text variant="secondary" aria-live="polite" className="text-center">
-					Syncing: {formatCount(progress.sampleCount, 'sample')} read
-				</Text>
-			) : null}
+			<SyncProgress progress={progress} />
 		</Widget>
 	);
 }

@@ -18,7 +18,7 @@ export default function CoverageStrip({ title, days }) {
 			{days.map(({ date, hasData }) => (
 				<View key={date} className="flex-1 gap-1">
 					<View className={cn('h-2 rounded-full', hasData ? 'bg-accent' : 'border border-muted')} />
-					<Text variant="caption" className="text-center">
+					<Text variant="caption" capped className="text-center">
 						{formatDate(date, 'EEEEE')}
 					</Text>
 				</View>

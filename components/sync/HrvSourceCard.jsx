@@ -1,29 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import RadioRow from '@/components/ui/radio-row';
 import Text from '@/components/ui/text';
 import Widget from '@/components/ui/widget';
-import { palette } from '@/constants/palette';
 import { useChooseHrvSource } from '@/hooks/useSyncStatus';
 import { formatCount } from '@/lib/format';
-
-function SourceOption({ title, detail, isChosen, onPress }) {
-	const Mark = isChosen ? CircleCheck : Circle;
-	return (
-		<Pressable
-			role="radio"
-			aria-checked={isChosen}
-			onPress={onPress}
-			className="min-h-12 flex-row items-center gap-3 border-t border-border px-4 py-3 active:bg-border"
-		>
-			<View className="min-w-0 flex-1 gap-0.5">
-				<Text>{title}</Text>
-				<Text variant="secondary">{detail}</Text>
-			</View>
-			<Mark size={22} color={isChosen ? palette.accent : palette.muted} />
-		</Pressable>
-	);
-}
 
 export default function HrvSourceCard({ chosenOrigin, options }) {
 	const choose = useChooseHrvSource();
@@ -46,13 +26,16 @@ export default function HrvSourceCard({ chosenOrigin, options }) {
 				count.
 			</Text>
 			<View role="radiogroup" aria-label="HRV source">
-				{choices.map(({ origin, ...choice }) => (
-					<SourceOption
+				{choices.map(({ origin, title, detail }) => (
+					<RadioRow
 						key={origin}
-						{...choice}
+						className="border-t border-border px-4 py-3"
 						isChosen={origin === chosenOrigin}
 						onPress={() => choose.run(origin)}
-					/>
+					>
+						<Text>{title}</Text>
+						<Text variant="secondary">{detail}</Text>
+					</RadioRow>
 				))}
 			</View>
 		</Widget>

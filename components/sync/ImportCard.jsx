@@ -56,7 +56,8 @@ function Outcome({ error, added, unreadable }) {
 	);
 }
 
-export default function ImportCard() {
+/** With `isAside`, live sync is the screen's main action and the import stands back. */
+export default function ImportCard({ isAside = false }) {
 	const { running, outcome, start } = useImport();
 	return (
 		<Widget title="Import from Apple Health">
@@ -69,7 +70,7 @@ export default function ImportCard() {
 					<Button
 						label="Choose export file"
 						icon={FileUp}
-						variant={outcome?.added ? 'secondary' : 'primary'}
+						variant={isAside || outcome?.added ? 'secondary' : 'primary'}
 						onPress={start}
 					/>
 					<Text variant="caption">

@@ -20,12 +20,14 @@ function MetricRow({ look: { title, icon: Icon, unit }, metric: { latest, days, 
 		<View className="gap-0.5 border-t border-border px-4 py-3">
 			<View className="flex-row items-center gap-2">
 				<Icon size={18} color={palette.accent} />
-				<Text className="min-w-0 flex-1">{title}</Text>
-				{latest?.value == null ? null : (
-					<Text variant="strong">
-						{unit ? formatWhole(latest.value, unit) : format.sleep(latest.value)}
-					</Text>
-				)}
+				<View className="min-w-0 flex-1 flex-row flex-wrap justify-between gap-x-2">
+					<Text className="shrink">{title}</Text>
+					{latest?.value == null ? null : (
+						<Text variant="strong">
+							{unit ? formatWhole(latest.value, unit) : format.sleep(latest.value)}
+						</Text>
+					)}
+				</View>
 			</View>
 			<Text variant="secondary">{detail}</Text>
 			{isAllowed ? null : <Text className="text-sm text-moderate">Access is turned off</Text>}

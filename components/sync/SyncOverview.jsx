@@ -18,7 +18,7 @@ export default function SyncOverview({ status }) {
 			{lastSyncAt !== null && <LastSyncCard lastSyncAt={lastSyncAt} metrics={metrics} />}
 			{(hasData || state === 'connected') && <MetricsCard metrics={metrics} />}
 			{hrvSources.options.length > 1 && <HrvSourceCard {...hrvSources} />}
-			{canImport && !isImportOnly && <ImportCard />}
+			{canImport && !isImportOnly && <ImportCard isAside />}
 			{status.canDisconnect && <DisconnectButton storeName={status.storeName} />}
 		</>
 	);

@@ -26,10 +26,10 @@ export default function Banner({ tone = 'info', icon, title, message, action }) 
 			<View className="pt-0.5">
 				<Icon size={18} color={TONES[tone].color} />
 			</View>
-			<View className="min-w-0 flex-1 items-start gap-0.5">
+			<View className="min-w-0 flex-1 gap-0.5">
 				{title ? <Text className="font-semibold text-sm">{title}</Text> : null}
 				{message ? <Text className={cn('text-sm', title && 'text-muted')}>{message}</Text> : null}
-				{action ? <Button variant="link" className="-mt-1 min-h-11 px-0" {...action} /> : null}
+				{action ? <Button variant="inline" className="-mt-1" {...action} /> : null}
 			</View>
 		</View>
 	);

@@ -1,6 +1,6 @@
-import { ActivityIndicator, Pressable } from 'react-native';
 import { palette } from '@/constants/palette';
 import { cn } from '@/lib/cn';
+import Control from './control';
 import Text from './text';
 
 const VARIANTS = {
@@ -9,38 +9,27 @@ const VARIANTS = {
 	destructive: { box: 'bg-destructive', color: palette.foreground },
 	link: { box: 'px-2', color: palette.link },
 	danger: { box: 'px-2', color: palette.danger },
+	inline: {
+		box: 'min-h-11 min-w-11 justify-start self-start px-0',
+		text: 'text-left text-sm',
+		color: palette.link,
+	},
 };
 
-/** `icon` is a lucide component. A `busy` button shows a spinner and takes no press. */
-export default function Button({
-	label,
-	icon: Icon,
-	variant = 'primary',
-	busy = false,
-	disabled = false,
-	className,
-	...props
-}) {
-	const { box, color } = VARIANTS[variant];
+/** A Control with its label. The `inline` variant is a link that lines up with the text above it. */
+export default function Button({ label, variant = 'primary', className, ...props }) {
+	const { box, text, color } = VARIANTS[variant];
 	return (
-		<Pressable
-			role="button"
-			aria-label={label}
-			aria-busy={busy}
-			disabled={disabled || busy}
-			className={cn(
-				'min-h-12 flex-row items-center justify-center gap-2 rounded-button px-4 py-2 active:opacity-70',
-				box,
-				disabled && 'opacity-50',
-				className
-			)}
+		<Control
+			label={label}
+			size={18}
+			color={color}
+			className={cn('min-h-12 max-w-full rounded-button px-4 py-2', box, className)}
 			{...props}
 		>
-			{busy && <ActivityIndicator aria-hidden size="small" color={color} />}
-			{Icon && !busy && <Icon size={18} color={color} />}
-			<Text className="shrink text-center font-medium" style={{ color }}>
+			<Text className={cn('shrink text-center font-medium', text)} style={{ color }}>
 				{label}
 			</Text>
-		</Pressable>
+		</Control>
 	);
 }

@@ -1,20 +1,20 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Button from './button';
 import Overlay from './overlay';
 import Text from './text';
 
-/** Asks before something that cannot be undone. */
+/** Asks before something that cannot be undone. A long message scrolls, so both buttons stay in view. */
 export default function ConfirmDialog({
 	open,
 	title,
 	message,
 	confirmLabel,
 	cancelLabel = 'Cancel',
-	busy = false,
 	onConfirm,
 	onCancel,
 }) {
+	const { height } = useWindowDimensions();
 	if (!open) return null;
 	return (
 		<AlertDialog.Root open onOpenChange={onCancel} style={{ position: 'absolute' }}>
@@ -28,14 +28,15 @@ export default function ConfirmDialog({
 										{title}
 									</Text>
 								</AlertDialog.Title>
-								<AlertDialog.Description asChild>
-									<Text variant="secondary">{message}</Text>
-								</AlertDialog.Description>
+								<ScrollView alwaysBounceVertical={false} style={{ maxHeight: 0.3 * height }}>
+									<AlertDialog.Description asChild>
+										<Text variant="secondary">{message}</Text>
+									</AlertDialog.Description>
+								</ScrollView>
 								<Button
 									label={confirmLabel}
 									variant="destructive"
 									className="mt-3"
-									busy={busy}
 									onPress={onConfirm}
 								/>
 								<Button label={cancelLabel} variant="secondary" onPress={onCancel} />

@@ -1,10 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
+import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 import ConfirmDialog from './confirm-dialog';
 
 /**
- * While `active`, asks before the screen is left by its close button, a swipe or Android's back.
+ * While `active`, asks before the screen is left by its close button, a swipe or a back button.
  * To leave without the question after a save, turn `active` off and navigate in an effect
  * (useAfterSave does).
  */
@@ -16,6 +17,7 @@ export default function DiscardGuard({
 	const navigation = useNavigation();
 	const [heldAction, setHeldAction] = useState(null);
 	usePreventRemove(active, ({ data }) => setHeldAction(data.action));
+	useBrowserExitGuard(active);
 
 	return (
 		<ConfirmDialog

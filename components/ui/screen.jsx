@@ -1,11 +1,21 @@
+import { useEffect, useRef } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The scrolling body of a screen or sheet. Its children are 16 apart. */
-export default function Screen({ padding = 16, children, ...props }) {
+/**
+ * The scrolling body of a screen or sheet. Its children are 16 apart. A flow names its current step
+ * in `page`, so that each step opens at its top.
+ */
+export default function Screen({ padding = 16, page, children, ...props }) {
 	const { bottom } = useSafeAreaInsets();
+	const scroller = useRef(null);
+	useEffect(() => {
+		if (page !== undefined) scroller.current.scrollTo({ y: 0, animated: false });
+	}, [page]);
+
 	return (
 		<ScrollView
+			ref={scroller}
 			className="flex-1 bg-background"
 			contentContainerStyle={{
 				flexGrow: 1,

@@ -4,13 +4,13 @@ import { palette } from '@/constants/palette';
 import { cn } from '@/lib/cn';
 import Text from './text';
 
-/** One choice among a few `options` (`{ value, label, spoken?, locked? }`), side by side. */
+/** One choice among a few `options` (`{ value, label, spoken?, locked? }`), side by side for as long as they fit. */
 export default function Segmented({ label, options, value, onChange }) {
 	return (
 		<View
 			role="radiogroup"
 			aria-label={label}
-			className="flex-row rounded-card border border-border bg-card p-0.5"
+			className="flex-row flex-wrap rounded-card border border-border bg-card p-0.5"
 		>
 			{options.map((option) => (
 				<Pressable
@@ -20,7 +20,7 @@ export default function Segmented({ label, options, value, onChange }) {
 					aria-checked={option.value === value}
 					onPress={() => onChange(option.value)}
 					className={cn(
-						'min-h-11 min-w-11 shrink grow flex-row items-center justify-center gap-1 rounded-widget px-1.5 active:opacity-70',
+						'min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1 rounded-widget px-1.5 active:opacity-70',
 						option.value === value && 'bg-primary'
 					)}
 				>

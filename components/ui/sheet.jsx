@@ -13,22 +13,16 @@ import Text from './text';
 
 /**
  * The frame of a route in app/(sheets): close, title and, with `onSave`, a tick. An `error` stays
- * in view above the scrolling body.
+ * in view above the scrolling body. `page` is as in Screen.
  */
-export default function Sheet({ title, onSave, saving = false, error, onClose, children }) {
+export default function Sheet({ title, onSave, saving = false, error, page, children }) {
 	const goBack = useGoBack();
 	return (
 		<SafeAreaView edges={['top']} style={{ flex: 1, backgroundColor: palette.background }}>
 			<View className="flex-row items-center px-3 py-2">
-				<IconButton
-					label="Close"
-					icon={CircleX}
-					size={28}
-					color={palette.muted}
-					onPress={onClose ?? goBack}
-				/>
+				<IconButton label="Close" icon={CircleX} size={28} color={palette.muted} onPress={goBack} />
 				<View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-center gap-x-2">
-					<Text variant="heading" className="shrink text-center text-[17px]">
+					<Text variant="heading" capped className="shrink text-center text-[17px]">
 						{title}
 					</Text>
 					<DemoBadge />
@@ -49,7 +43,9 @@ export default function Sheet({ title, onSave, saving = false, error, onClose, c
 				behavior="padding"
 				style={{ flex: 1 }}
 			>
-				<Screen padding={20}>{children}</Screen>
+				<Screen padding={20} page={page}>
+					{children}
+				</Screen>
 			</KeyboardAvoidingView>
 		</SafeAreaView>
 	);

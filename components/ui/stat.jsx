@@ -1,15 +1,14 @@
 import { View } from 'react-native';
-import { cn } from '@/lib/cn';
 import Text from './text';
 
-/** A large number with its unit, under a label. Several share a row evenly. */
-export default function Stat({ label, value, unit, detail, className }) {
+/** A large number with its unit, under a label. Several share a wrapping row. */
+export default function Stat({ label, value, unit, detail }) {
 	return (
-		<View accessible className={cn('min-w-0 flex-1 gap-0.5', className)}>
+		<View accessible className="max-w-full grow gap-0.5">
 			<Text variant="secondary">{label}</Text>
 			<Text variant="number">
 				{value}
-				{unit ? <Text variant="secondary"> {unit}</Text> : null}
+				{unit ? <Text variant="secondary" capped>{` ${unit}`}</Text> : null}
 			</Text>
 			{detail ? <Text variant="caption">{detail}</Text> : null}
 		</View>

@@ -22,12 +22,17 @@ const ROLES = { heading: 'heading', title: 'heading', error: 'alert' };
 const NUMERIC = ['number', 'display'];
 const TABULAR = { fontVariant: ['tabular-nums'] };
 
-export default function Text({ variant = 'body', className, style, ...props }) {
+/** How far text follows the phone's text size. Large figures and `capped` text stop sooner. */
+export const LARGEST_SCALE = 2;
+export const CAPPED_SCALE = 1.3;
+
+/** Set `capped` where text has no room to wrap: in a bar, a ring, a grid or on an axis. */
+export default function Text({ variant = 'body', capped = false, className, style, ...props }) {
 	const isNumeric = NUMERIC.includes(variant);
 	return (
 		<NativeText
 			role={ROLES[variant]}
-			maxFontSizeMultiplier={isNumeric ? 1.3 : 2}
+			maxFontSizeMultiplier={isNumeric || capped ? CAPPED_SCALE : LARGEST_SCALE}
 			className={cn(styles({ variant }), className)}
 			style={isNumeric ? [TABULAR, style] : style}
 			{...props}
