@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Message from '@/components/ui/message';
@@ -29,7 +30,13 @@ function Readings({ date }) {
 						renderItem={renderReading}
 						keyExtractor={({ id }) => id}
 						contentContainerStyle={{ paddingBottom: 16 + bottom }}
-						ListEmptyComponent={<Message title="No readings on this day" />}
+						ListEmptyComponent={
+							<Message
+								icon={SearchX}
+								title="No readings on this day"
+								text="Go back to pick another day."
+							/>
+						}
 					/>
 				)}
 			</QueryView>

@@ -37,7 +37,7 @@ export default function History() {
 	const filter = FILTERS.find(({ value }) => value === params.filter)?.value ?? 'all';
 	return (
 		<View className="flex-1">
-			<View className="px-4 pb-1">
+			<View className="px-4 pb-1 pt-2">
 				<Segmented
 					label="Show"
 					options={FILTERS}

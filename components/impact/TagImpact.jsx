@@ -10,7 +10,7 @@ import { useRange } from '@/hooks/useRange';
 import { useIsPremium } from '@/hooks/useSettings';
 import { formatSigned } from '@/lib/format';
 import { FULL_RANGE_DAYS, IMPACT_RANGES } from '@/lib/impact';
-import { describeSides, signed } from '@/lib/impact/wording';
+import { describeSides } from '@/lib/impact/wording';
 import Breakdown from './Breakdown';
 import Companions from './Companions';
 import MorningDots from './MorningDots';
@@ -25,7 +25,7 @@ const MORNING_LABELS = ['Next morning', 'Second morning', 'Third morning'];
 const OUTCOMES = {
 	restingHrBpm: {
 		label: 'Resting heart rate',
-		format: (bpm) => `${signed(bpm, 1)} bpm`,
+		format: (bpm) => `${formatSigned(bpm, 1)} bpm`,
 		higherIsBetter: false,
 		step: 5,
 	},

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Text from '@/components/ui/text';
+import Headline from '@/components/ui/headline';
 import { formatWhole } from '@/lib/format';
 import { headlineHrv, KIND_LABELS, MEASURE_LABELS } from '@/lib/readings';
 import CheckBadge from './CheckBadge';
@@ -8,14 +8,12 @@ import CheckBadge from './CheckBadge';
 export default function SyncedFigure({ reading }) {
 	const hrv = headlineHrv(reading);
 	return (
-		<View accessible className="items-center py-2">
-			<Text variant="secondary">
-				{hrv ? `HRV (${MEASURE_LABELS[hrv.measure]})` : KIND_LABELS[reading.kind]}
-			</Text>
-			<Text variant="display">
-				{formatWhole(hrv ? hrv.valueMs : reading.heartRateBpm)}
-				<Text className="text-xl text-muted"> {hrv ? 'ms' : 'bpm'}</Text>
-			</Text>
+		<View className="items-center py-2">
+			<Headline
+				label={hrv ? `HRV (${MEASURE_LABELS[hrv.measure]})` : KIND_LABELS[reading.kind]}
+				value={formatWhole(hrv ? hrv.valueMs : reading.heartRateBpm)}
+				unit={hrv ? 'ms' : 'bpm'}
+			/>
 			<View>
 				<CheckBadge reading={reading} />
 			</View>

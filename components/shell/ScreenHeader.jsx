@@ -16,7 +16,7 @@ function ScreenHeader({ title, right, back = false }) {
 		<View className="bg-background" style={{ paddingTop: top }}>
 			<View className={cn('min-h-14 flex-row items-center gap-1 pr-3', back ? 'pl-1' : 'pl-4')}>
 				{back && <IconButton label="Back" icon={ChevronLeft} size={28} onPress={goBack} />}
-				<Text variant="title" className="flex-1" numberOfLines={2}>
+				<Text variant="title" capped className="min-w-0 flex-1" numberOfLines={2}>
 					{title}
 				</Text>
 				<DemoBadge />

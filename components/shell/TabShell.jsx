@@ -52,6 +52,7 @@ export default function TabShell() {
 				header: ({ options }) => <ScreenHeader title={options.title} right={options.headerRight} />,
 				tabBarActiveTintColor: palette.link,
 				tabBarInactiveTintColor: palette.muted,
+				tabBarAllowFontScaling: false,
 				tabBarLabelPosition: 'below-icon',
 				tabBarLabelStyle: {
 					fontFamily: fonts.medium,

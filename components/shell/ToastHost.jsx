@@ -10,6 +10,7 @@ import { palette } from '@/constants/palette';
 import { useToast } from '@/stores/toast';
 
 const ABOVE_TAB_BAR = 72;
+const AT_ONCE = { type: 'timing', duration: 0 };
 
 const bubble = (Icon, color) =>
 	function Bubble({ text1 }) {
@@ -36,12 +37,15 @@ export default function ToastHost() {
 
 	useEffect(() => {
 		if (!toast) return;
-		Toast.show({
-			type: toast.type,
-			text1: toast.text,
-			visibilityTime: toast.type === 'error' ? 6000 : 2500,
-			onHide: () => clear(toast),
-		});
+		AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+			Toast.show({
+				type: toast.type,
+				text1: toast.text,
+				visibilityTime: toast.type === 'error' ? 6000 : 2500,
+				animationConfig: isReduced ? AT_ONCE : undefined,
+				onHide: () => clear(toast),
+			})
+		);
 		AccessibilityInfo.announceForAccessibility(toast.text);
 	}, [toast, clear]);
 

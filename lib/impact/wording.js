@@ -8,12 +8,6 @@ const SMALL_CHANGE = 0.05;
 /** The size of a change, without its sign: -0.204 is "20%". */
 export const percentOf = (change) => `${Math.round(Math.abs(change) * 100)}%`;
 
-/** "+4" or "−4", with no sign on anything that rounds to zero. */
-export function signed(value, digits = 0) {
-	const size = Math.abs(value).toFixed(digits);
-	return Number(size) === 0 ? size : `${value < 0 ? '−' : '+'}${size}`;
-}
-
 export const signedPercent = (change) => `${formatSigned(change * 100)}%`;
 
 /** "A", "A and B", "A, B and C". */
