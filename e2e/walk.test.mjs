@@ -4,12 +4,14 @@ import { text as readText } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 import { openBrowser } from './support/browser.mjs';
 import { inspect } from './support/inspect.mjs';
+import { allowTextScaling } from './support/large-text.mjs';
 import { storedRows } from './support/stored-rows.mjs';
 
 /** Runs `steps` in a new browser, and fails on any fault of a screen, uncaught error or outside request. */
 async function walk(t, user, options, steps) {
 	const browser = await openBrowser({ reducedMotion: 'reduce', ...options });
 	t.after(browser.close);
+	await allowTextScaling(browser.page);
 	const faults = [];
 
 	async function check(name, text) {
@@ -44,7 +46,8 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await goTo('/history');
 			for (const [index, title] of ['Listen to', 'Know how', 'Yours alone'].entries()) {
 				await check(`onboarding-${index + 1}`, title);
-				await press('Next');
+				// The second tap of a double tap must not accept the disclaimer.
+				await page.getByRole('button', { name: 'Next' }).click({ clickCount: index === 2 ? 2 : 1 });
 			}
 			await check('onboarding-4', 'Not medical advice');
 			await press('I understand');
