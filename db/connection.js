@@ -23,6 +23,7 @@ const PRAGMAS = `
 export async function createDatabase(connection) {
 	const { sql, enqueue, transact, transactInSteps } = createTransactions(connection);
 	const listeners = new Set();
+	let inSteps = Promise.resolve();
 
 	const db = {
 		/** Runs `task(sql)` alone, and starts no transaction. */
@@ -34,7 +35,9 @@ export async function createDatabase(connection) {
 			return result;
 		},
 		/** A long write that holds nothing up. Reads may have seen it, so a failure is told too. */
-		writeInSteps: (task) => transactInSteps(task).finally(db.notify),
+		writeInSteps: (task) => (inSteps = transactInSteps(task).finally(db.notify)),
+		/** Resolves once no write in steps is under way, so that all a read sees is there to stay. */
+		settled: () => inSteps.catch(() => {}),
 		notify: () => listeners.forEach((listener) => listener()),
 		subscribe(listener) {
 			listeners.add(listener);

@@ -18,8 +18,12 @@ async function rememberIfSynced(sql, reading, edit) {
 	await rememberSyncedEdit(sql, { externalId: reading.externalId, slot: slotOf(reading), ...edit });
 }
 
-/** Null when there is no such reading. */
-export const readReading = (app, id) => app.db.read((sql) => visibleReading(sql, app, id));
+/** Null when there is no such reading. One from a file waits until its import can no longer be undone. */
+export async function readReading(app, id) {
+	const read = () => app.db.read((sql) => visibleReading(sql, app, id));
+	const reading = await read();
+	return reading?.imported ? app.db.settled().then(read) : reading;
+}
 
 export async function editReading(app, { id, labels }) {
 	const { tags, note, situation } = parseInput(readingLabelsSchema, labels);

@@ -2,6 +2,7 @@ import { listHeartRateDays } from '@/db/heart-rate-samples';
 import { readSyncState, updateSyncState } from '@/db/sync-state';
 import { FIRST_DAY, LAST_DAY } from '@/lib/days';
 import { openMemoryDatabase } from '@/scripts/node/sqlite';
+import { deleteReading, readReading } from '@/services/readings/stored-reading';
 import { connectHealth } from '@/services/sync/connection';
 import { runSync } from '@/services/sync/run-sync';
 import { readAllowances } from '@/services/tier';
@@ -237,6 +238,16 @@ describe('while an import is stored', () => {
 			heart_rate_samples: [],
 		});
 		await expectSummariesFresh(restarted);
+	});
+
+	test('a reading of the file that is opened and deleted stays deleted', async () => {
+		const app = await openInParis();
+		await importBeside(app, async () => {
+			let row = null;
+			while (!row) row = await app.db.read((sql) => sql.get('SELECT id FROM measurements'));
+			await deleteReading(app, (await readReading(app, row.id)).id);
+		});
+		expect((await dumpDatabase(app)).measurements).toHaveLength(9 * 4 - 1);
 	});
 
 	test('a failed read that takes the transaction with it leaves no half of the file', async () => {
