@@ -3,7 +3,8 @@ import { createQueue } from '@/lib/queue';
 
 const UNDONE = new Error('The transaction gave way to another.');
 
-function explain(error) {
+/** A full disk in words for the user. Any other error is passed through. */
+export function explain(error) {
 	const full = /disk is full|SQLITE_FULL|quota.*exceeded/i.test(error?.message);
 	const message = 'This device is out of storage. Free some space and try again.';
 	return full ? new AppError('disk_full', message, { cause: error }) : error;
