@@ -31,8 +31,11 @@ async function readSleepAround(sql, dates) {
 
 /** `[date, facts]` for each of `dates`, from their `sleep` and the stored readings and log. */
 async function gatherFacts(sql, dates, sleep) {
-	const readings = groupBy(await listScoreInputs(sql, dates), ({ date }) => date);
-	const typed = await typedSleepByDate(sql, dates);
+	const [inputs, typed] = await Promise.all([
+		listScoreInputs(sql, dates),
+		typedSleepByDate(sql, dates),
+	]);
+	const readings = groupBy(inputs, ({ date }) => date);
 	const synced = sleepHoursByNight(sleep);
 	return dates.map((date) => [
 		date,
@@ -79,10 +82,12 @@ export async function refreshDays(sql, changedDates) {
 	const affected = [
 		...new Set(dates.flatMap((date) => dayRange(date, shiftDay(date, BASELINE_DAYS)))),
 	];
-	const stored = await factsByDate(sql, shiftDay(dates[0], -BASELINE_DAYS), affected.at(-1));
-	const facts = new Map([...stored, ...(await gatherFacts(sql, dates, sleep))]);
-	const source = await readHrvSource(sql);
-	await storeSummaries(sql, affected, facts, source.followedOrigin);
+	const [stored, gathered, source] = await Promise.all([
+		factsByDate(sql, shiftDay(dates[0], -BASELINE_DAYS), affected.at(-1)),
+		gatherFacts(sql, dates, sleep),
+		readHrvSource(sql),
+	]);
+	await storeSummaries(sql, affected, new Map([...stored, ...gathered]), source.followedOrigin);
 	await followSource(sql, source);
 }
 
