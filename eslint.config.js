@@ -33,7 +33,10 @@ function layer(folder, mayImport, libraries) {
 			message: 'Imports run one way: see ARCHITECTURE.md.',
 		},
 		{ group: libraries, message: 'This layer may not use that library: see ARCHITECTURE.md.' },
-		{ regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME.' },
+		{
+			regex: '^(lucide-react-native|date-fns|react-native-calendars)$',
+			message: 'This bundles the whole library. Import the one part by its own path.',
+		},
 	].filter(({ group, regex }) => regex || group.length > 0);
 	return {
 		files: [`${folder}/**`],
