@@ -24,7 +24,7 @@ export default function SleepFields({ form: { control }, title, date }) {
 				keyboardType="numbers-and-punctuation"
 				returnKeyType="done"
 				autoCorrect={false}
-				placeholder={synced ? `${synced}, synced` : 'Such as 7.5 or 7:30'}
+				placeholder={synced ? `${synced}, synced` : '7.5 or 7:30'}
 				hint={synced ? `Leave this empty to use the ${synced} from your health data.` : undefined}
 			/>
 			<LevelPicker

@@ -17,7 +17,7 @@ export default function SeriesSummary({ kind, readings }) {
 	return (
 		<>
 			<View className="gap-1 py-4">
-				<Text variant="display" className="text-center text-5xl">
+				<Text variant="display" className="text-center text-5xl leading-[56px]">
 					{formatChange(last.changeBpm)}
 				</Text>
 				<Text className="text-center">{describeOutcome(last)}</Text>
