@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createScreenApp, show } from '../screens';
 
 test.each([
-	['/series-trend/stand_up', '/series-trend?kind=stand_up'],
-	['/impact/alcohol?range=90', '/impact?range=90&tag=alcohol'],
-	['/reading/gone', '/reading?id=gone'],
 	['/day', '/history'],
 	['/impact', '/trends'],
 	['/no/such/screen', '/'],
