@@ -9,7 +9,8 @@ import { useWrite } from './useWrite';
  * and then holds still, so that a sync or midnight cannot take the form away.
  */
 function useFirstFreshRead(service, input) {
-	const { data, error, isSuccess, isStale, refetch } = useRead(service, input);
+	// Enabled even when out of view, where a result would otherwise never count as stale.
+	const { data, error, isSuccess, isStale, refetch } = useRead(service, input, { enabled: true });
 	const [held, setHeld] = useState(null);
 	if (held === null && isSuccess && !isStale) setHeld(data);
 	return held ? { data: held } : { error, refetch, isPending: true };

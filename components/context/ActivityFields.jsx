@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import Chip from '@/components/ui/chip';
@@ -13,7 +14,7 @@ import LevelPicker from './LevelPicker';
 import NewTagField from './NewTagField';
 
 /** What the user did on `date`. Activities and "Nothing to report" turn each other off. */
-export default function ActivityFields({ form, title, date }) {
+function ActivityFields({ form, title, date }) {
 	const { control } = form;
 	const { value: activities, onChange } = useController({ control, name: 'activities' }).field;
 	const nothing = useController({ control, name: 'nothingToReport' }).field;
@@ -75,3 +76,5 @@ export default function ActivityFields({ form, title, date }) {
 		</FormSection>
 	);
 }
+
+export default memo(ActivityFields);

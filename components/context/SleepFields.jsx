@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import TextField from '@/components/ui/text-field';
 import { SLEEP_QUALITY_LABELS } from '@/constants/context-log';
@@ -9,7 +10,7 @@ import FormSection from './FormSection';
 import LevelPicker from './LevelPicker';
 
 /** The night that ended on `date`. */
-export default function SleepFields({ form: { control }, title, date }) {
+function SleepFields({ form: { control }, title, date }) {
 	const format = useFormat();
 	const syncedSleepHours = useSyncedSleepHours(date);
 	const quality = useController({ control, name: 'sleepQuality' }).field;
@@ -37,3 +38,5 @@ export default function SleepFields({ form: { control }, title, date }) {
 		</FormSection>
 	);
 }
+
+export default memo(SleepFields);

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Overlay from '@/components/ui/overlay';
@@ -33,21 +34,20 @@ const BUBBLES = {
 /** Mounts afresh for each toast, which is what lifts it above an open iOS sheet. */
 export default function ToastHost() {
 	const { toast, clear } = useToast();
+	const isReduced = useReducedMotion();
 	const { bottom } = useSafeAreaInsets();
 
 	useEffect(() => {
 		if (!toast) return;
-		AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
-			Toast.show({
-				type: toast.type,
-				text1: toast.text,
-				visibilityTime: toast.type === 'error' ? 6000 : 2500,
-				animationConfig: isReduced ? AT_ONCE : undefined,
-				onHide: () => clear(toast),
-			})
-		);
+		Toast.show({
+			type: toast.type,
+			text1: toast.text,
+			visibilityTime: toast.type === 'error' ? 6000 : 2500,
+			animationConfig: isReduced ? AT_ONCE : undefined,
+			onHide: () => clear(toast),
+		});
 		AccessibilityInfo.announceForAccessibility(toast.text);
-	}, [toast, clear]);
+	}, [toast, clear, isReduced]);
 
 	if (!toast) return null;
 	return (
