@@ -9,9 +9,7 @@ import ScoreRing from './ScoreRing';
 
 export default function RecoveryWidget({ day }) {
 	const { title, text, progress } = describeDay(day);
-	const spoken = day.band
-		? `Recovery Score ${day.score}, ${BAND_LABELS[day.band]}`
-		: 'No Recovery Score';
+	const spoken = day.band ? `Recovery Score ${day.score}, ${BAND_LABELS[day.band]}` : 'No score';
 	return (
 		<Widget
 			title="Recovery Score"

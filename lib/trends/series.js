@@ -2,6 +2,8 @@ import { MEASURE_LABELS, SOURCE_LABELS } from '@/lib/readings';
 
 const HRV_FIELDS = { rmssd: 'morningRmssdMs', sdnn: 'morningSdnnMs' };
 const SCORE_TICKS = [0, 20, 40, 60, 80, 100];
+/** With more days than this, a full line fills the chart and hides the baseline. */
+const MAX_BOLD_POINTS = 120;
 
 /** Of `kinds`, those that some summary has; the first alone when none does. */
 function kindsInUse(kinds, summaries, kindOf) {
@@ -12,7 +14,11 @@ function kindsInUse(kinds, summaries, kindOf) {
 const lineOf = (summaries, field) => summaries.map((day) => ({ date: day.date, y: day[field] }));
 
 function seriesOf({ points, baseline, ...names }, advanced) {
-	const line = { type: 'line', points };
+	const line = {
+		type: 'line',
+		points,
+		...(points.length > MAX_BOLD_POINTS && { thickness: 0.75 }),
+	};
 	const hasBaseline = advanced && baseline?.points.some(({ y, low }) => (y ?? low) != null);
 	return { ...names, points, layers: hasBaseline ? [baseline, line] : [line] };
 }

@@ -25,7 +25,7 @@ test('acceptance 6: two mornings are a baseline in the making, with no score', a
 	await show(app);
 
 	expect(screen.getByText('Building your baseline (2/3 days)')).toBeOnTheScreen();
-	expect(ring(/^No Recovery Score/)).toBeOnTheScreen();
+	expect(ring(/^No score/)).toBeOnTheScreen();
 });
 
 test('acceptance 7: one SD above baseline after 8 h of sleep scores 85, and the ring says why', async () => {
@@ -65,7 +65,7 @@ test('acceptance 10: deleting a reading recomputes the score, then leaves none',
 	expect(ring(/^Recovery Score 60,/)).toBeOnTheScreen();
 
 	await deleteReading(ids[3]);
-	expect(ring(/^No Recovery Score/)).toBeOnTheScreen();
+	expect(ring(/^No score/)).toBeOnTheScreen();
 	expect(screen.getByText('Your first score comes tomorrow.')).toBeOnTheScreen();
 });
 
