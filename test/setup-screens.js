@@ -15,3 +15,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 		measureItemLayout: box(60),
 	};
 });
+
+// The router's test library puts in Reanimated's own mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+	...jest.requireActual('react-native-reanimated/mock'),
+	useReducedMotion: () => false,
+}));
