@@ -25,7 +25,7 @@ export default function InsightCard({ insight, className }) {
 	const dismiss = useDismissInsight();
 	return (
 		<View className={cn('gap-1 px-4', tag ? 'pb-1' : 'pb-4', className)}>
-			<View className="-mb-2 -mr-3 flex-row items-center  gap-2">
+			<View className="-mb-2 -mr-3 flex-row items-center gap-2">
 				<Icon size={16} color={palette.accent} />
 				<Text variant="caption" className="flex-1">
 					{label}

@@ -18,7 +18,7 @@ export default function PlanOption({ plan, isChosen, ...props }) {
 				.filter(Boolean)
 				.join(', ')}
 			className={cn(
-				'rounded-card border-2 bg-card px-3 py-2 ',
+				'rounded-card border-2 bg-card px-3 py-2',
 				isChosen ? 'border-accent' : 'border-card'
 			)}
 			{...props}
