@@ -148,6 +148,15 @@ describe('iOS', () => {
 		expect(keys).not.toContain('UIFileSharingEnabled');
 	});
 
+	// https://github.com/expo/expo/issues/46664
+	test('a scene starts the app, without which iOS 27 stops it at launch', async () => {
+		const keys = await plistKeys(IOSConfig.Paths.getInfoPlistPath(copy));
+		expect(keys).toContain('UIApplicationSceneManifest');
+		const { contents } = IOSConfig.Paths.getAppDelegate(copy);
+		expect(contents).toContain('ExpoReactNativeFactoryProvider');
+		expect(contents).not.toContain('startReactNative');
+	});
+
 	test('autolinking finds the native module', () => {
 		const linked = autolinked('apple').find((entry) => entry.packageName === 'phone-services');
 		const source = `${linked.modules[0].class}.swift`;
