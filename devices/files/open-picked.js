@@ -2,12 +2,22 @@ import { File, FileMode } from 'expo-file-system';
 import { exportProblem } from '@/lib/health-export/problems';
 
 const TRIES_PER_READ = 4;
+// Whatever its options, the picker on iOS hands over a copy in the app's own temporary folder.
+const IOS_COPY = /^file:.*\/Containers\/Data\/Application\/[^/]+\/tmp\//;
 
 function openHandle(uri) {
 	try {
 		return new File(uri).open(FileMode.ReadOnly);
 	} catch (cause) {
 		throw exportProblem('unreadable_file', { cause });
+	}
+}
+
+function deleteIfCopy(uri) {
+	try {
+		if (IOS_COPY.test(uri)) new File(uri).delete();
+	} catch {
+		// iOS empties that folder when it sees fit, and may have done so already.
 	}
 }
 
@@ -36,6 +46,9 @@ export function openPicked({ uri, size: listedSize }) {
 			await new Promise((resolve) => setTimeout(resolve));
 			return readAt(offset, length);
 		},
-		close: () => handle.close(),
+		close() {
+			handle.close();
+			deleteIfCopy(uri);
+		},
 	};
 }

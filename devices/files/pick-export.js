@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { openPicked } from './open-picked';
 
 /**
- * Lets the user choose a file, and opens it where it lies: no copy of their health record is made.
- * Null when they back out. The caller closes the file.
+ * Lets the user choose a file, and opens it. Null when they back out. The caller closes the file,
+ * after which the app holds no copy of their health record.
  * @returns {Promise<{ name, size, read(offset, length): Promise<Uint8Array>, close() } | null>}
  */
 export async function pickExport() {

@@ -9,10 +9,12 @@ jest.mock('expo-file-system', () => ({ File: jest.fn(), FileMode: { ReadOnly: 'r
 
 const BYTES = Uint8Array.of(10, 11, 12, 13, 14);
 const ASSET = { name: 'export.zip', uri: 'content://downloads/document/7', size: BYTES.length };
+const IOS_COPY =
+	'file:///private/var/mobile/Containers/Data/Application/1A/tmp/com.example.hrvtracker-Inbox/export.zip';
 
-function pick(open) {
-	getDocumentAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
-	File.mockImplementation(() => ({ open }));
+function pick(open, { uri = ASSET.uri, onDelete } = {}) {
+	getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ ...ASSET, uri }] });
+	File.mockImplementation((at) => ({ open, delete: () => onDelete(at) }));
 	return files.pickExport();
 }
 
@@ -44,6 +46,32 @@ test('reads the chosen document in place, read-only, from any offset', async () 
 	expect([...(await file.read(0, 2))]).toEqual([10, 11]);
 	file.close();
 	expect(handle.close).toHaveBeenCalled();
+});
+
+test('deletes the copy that iOS makes, once it is closed', async () => {
+	const onDelete = jest.fn();
+	const file = await pick(() => createHandle(), { uri: IOS_COPY, onDelete });
+	expect(onDelete).not.toHaveBeenCalled();
+	file.close();
+	expect(onDelete.mock.calls).toEqual([[IOS_COPY]]);
+});
+
+test('a copy that iOS has already cleared away is no failure', async () => {
+	const onDelete = jest.fn(() => {
+		throw new Error('Unable to delete file or directory: path does not exist');
+	});
+	const file = await pick(() => createHandle(), { uri: IOS_COPY, onDelete });
+	expect(file.close).not.toThrow();
+	expect(onDelete).toHaveBeenCalled();
+});
+
+test.each([
+	ASSET.uri,
+	'file:///private/var/mobile/Library/Mobile%20Documents/com~apple~CloudDocs/tmp/my-Inbox/export.zip',
+])("never deletes the user's own document at %s", async (uri) => {
+	const onDelete = jest.fn();
+	(await pick(() => createHandle(), { uri, onDelete })).close();
+	expect(onDelete).not.toHaveBeenCalled();
 });
 
 test('goes on when Android closes the document between two reads', async () => {
