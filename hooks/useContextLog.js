@@ -10,10 +10,10 @@ import { useWrite } from './useWrite';
  */
 function useFirstFreshRead(service, input) {
 	// Enabled even when out of view, where a result would otherwise never count as stale.
-	const { data, error, isSuccess, isStale, refetch } = useRead(service, input, { enabled: true });
+	const { data, error, isSuccess, isStale } = useRead(service, input, { enabled: true });
 	const [held, setHeld] = useState(null);
 	if (held === null && isSuccess && !isStale) setHeld(data);
-	return held ? { data: held } : { error, refetch, isPending: true };
+	return held ? { data: held } : { error, isPending: true };
 }
 
 /** Remount the caller to read another `date`. */
