@@ -40,6 +40,17 @@ test('"Not now" reaches the Dashboard without asking for access', async () => {
 	expect(screen.getByText('Health data is not connected')).toBeOnTheScreen();
 });
 
+test('a health store that cannot be asked does not hold up onboarding', async () => {
+	const app = await createScreenApp({ settings: FRESH });
+	app.health.availability = () => Promise.reject(new Error('the service is restarting'));
+	await show(app);
+	await acceptDisclaimer();
+	expect(screen.getByText(/the service is restarting/)).toBeOnTheScreen();
+
+	await press('Not now');
+	expect(screen.getByText(/No readings yet/)).toBeOnTheScreen();
+});
+
 const GUARDED_URLS = readdirSync('app', { recursive: true })
 	.filter((file) => file.endsWith('.jsx') && !/_layout|onboarding|privacy|terms/.test(file))
 	.map((file) => `/${file.replace(/\(\w+\)\/|index|\.jsx|[[\]+]/g, '')}`);
