@@ -1,8 +1,19 @@
 import { hrvAgainstBaseline, isBelow, isBelowUsualRange } from './facts';
+import { raisedRestingRate } from './recovery-rules';
 
 const STRESSFUL_DAYS = 3;
 
-/** The basic insight, which every day has. */
+function placeInUsualRange(day) {
+	if (isBelowUsualRange(day)) return 'below';
+	return isBelow(day.baselineHighMs, day.morningHrvMs) ? 'above' : 'within';
+}
+
+const goEasy = (why) => ({
+	title: 'Go easy on yourself today',
+	body: `${why} Try five minutes of slow breathing, and leave room for breaks.`,
+});
+
+/** The basic insight, which every day has. It is a free user's only one, so it agrees with the score. */
 export function dailyStress([today]) {
 	if (today.morningHrvMs == null) {
 		return {
@@ -16,22 +27,18 @@ export function dailyStress([today]) {
 			body: `Your HRV this morning is ${Math.round(today.morningHrvMs)} ms. It takes three mornings to learn your baseline. Until then, a few slow breaths are a good way to pause.`,
 		};
 	}
-	const reading = `Your HRV this morning is ${hrvAgainstBaseline(today)}`;
-	if (isBelowUsualRange(today)) {
-		return {
-			title: 'Go easy on yourself today',
-			body: `${reading}, below your usual range. That often goes with stress or tiredness. Try five minutes of slow breathing, and leave room for breaks.`,
-		};
-	}
-	if (isBelow(today.baselineHighMs, today.morningHrvMs)) {
-		return {
-			title: 'A calm start',
-			body: `${reading}, above your usual range. It may be a good day for something demanding.`,
-		};
-	}
+	const place = placeInUsualRange(today);
+	const reading = `Your HRV this morning is ${hrvAgainstBaseline(today)}, ${place} your usual range`;
+	if (place === 'below') return goEasy(`${reading}. That often goes with stress or tiredness.`);
+	if (today.band === 'low') return goEasy(`${reading}, but your Recovery Score is low.`);
+
+	const isFresh = place === 'above' && today.band !== 'moderate' && !raisedRestingRate([today]);
+	const advice = isFresh
+		? 'It may be a good day for something demanding.'
+		: 'A short walk or a screen-free break helps to keep the day even.';
 	return {
-		title: 'A steady start',
-		body: `${reading}, within your usual range. A short walk or a screen-free break helps to keep the day even.`,
+		title: place === 'above' ? 'A calm start' : 'A steady start',
+		body: `${reading}. ${advice}`,
 	};
 }
 

@@ -37,6 +37,22 @@ describe('the daily stress insight', () => {
 		expect(rule('daily_stress')([today])).toMatchObject({ title, metric: 'stress' });
 	});
 
+	test.each([46, 56])('agrees with a low score though HRV, at %d ms, is not low', (ms) => {
+		expect(rule('daily_stress')([{ ...hrv(ms), band: 'low' }])).toMatchObject({
+			title: 'Go easy on yourself today',
+			body: expect.stringContaining('usual range, but your Recovery Score is low'),
+		});
+	});
+
+	test.each([
+		[{ band: 'good' }, true],
+		[{ band: 'moderate' }, false],
+		[{ band: 'good', restingHrBpm: 60, baselineRestingHrBpm: 55 }, false],
+	])('with high HRV and %j, urges something demanding: %s', (day, urges) => {
+		const { body } = rule('daily_stress')([{ ...hrv(56), ...day }]);
+		expect(body.includes('something demanding')).toBe(urges);
+	});
+
 	test('quotes the reading and the baseline', () => {
 		expect(rule('daily_stress')([hrv(41.6)]).body).toContain('42 ms against a baseline of 50 ms');
 	});
