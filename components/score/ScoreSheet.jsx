@@ -19,8 +19,8 @@ import { describeDay } from '@/lib/recovery/words';
 /** A tenth of a beat a minute can be worth a point. */
 const precise = (value, unit) => `${Number(value.toFixed(1))} ${unit}`;
 
-function comparisonOf({ today, baseline, reading }, unit) {
-	if (!today) return 'None today, so it adds nothing.';
+function comparisonOf({ today, baseline, reading }, unit, whenMissing) {
+	if (!today) return whenMissing;
 	const value = `${precise(today.value, unit)} (${sourceNameOf(reading)})`;
 	return baseline
 		? `${value} against your usual ${precise(baseline.usual, unit)}.`
@@ -49,12 +49,12 @@ function Explanation({ day }) {
 				<ListRow title="A usual day" value={<Text variant="strong">{BASE_POINTS}</Text>} />
 				<ListRow
 					title={`Morning HRV (${MEASURE_LABELS[hrv.measure]})`}
-					detail={comparisonOf(hrv, 'ms')}
+					detail={comparisonOf(hrv, 'ms', 'None today, and a score needs one.')}
 					value={signed('hrv')}
 				/>
 				<ListRow
 					title="Resting heart rate"
-					detail={comparisonOf(restingHr, 'bpm')}
+					detail={comparisonOf(restingHr, 'bpm', 'None today, so it adds nothing.')}
 					value={signed('restingHr')}
 				/>
 				<ListRow
