@@ -10,3 +10,9 @@ html {
 svg {
 	flex-shrink: 0;
 }
+
+/* As on a phone, a double tap does not select a control's label. */
+:is([role='button'], [role='radio'], [role='checkbox'], [role='tab']) {
+	-webkit-user-select: none;
+	user-select: none;
+}
