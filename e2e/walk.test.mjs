@@ -1,37 +1,9 @@
-// Walks every screen of the web build as a free and as a premium user. Screenshots go to e2e/output/walk.
+// Walks every screen of the web build as a free and as a premium user.
 import assert from 'node:assert/strict';
 import { text as readText } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
-import { openBrowser } from './support/browser.mjs';
-import { inspect } from './support/inspect.mjs';
-import { allowTextScaling } from './support/large-text.mjs';
 import { storedRows } from './support/stored-rows.mjs';
-
-/** Runs `steps` in a new browser, and fails on any fault of a screen, uncaught error or outside request. */
-async function walk(t, user, options, steps) {
-	const browser = await openBrowser({ reducedMotion: 'reduce', ...options });
-	t.after(browser.close);
-	await allowTextScaling(browser.page);
-	const faults = [];
-
-	async function check(name, text) {
-		await browser.see(text);
-		faults.push(...(await inspect(browser, `${user}-${name}`)));
-	}
-	await steps({
-		...browser,
-		check,
-		openTab: (name) => browser.press(name, 'tab'),
-		async visit(route, text) {
-			await browser.goTo(route);
-			await check(route.slice(1).replaceAll(/\W/g, '-'), text);
-		},
-	});
-	assert.deepEqual(
-		{ faults, errors: browser.errors, foreignRequests: browser.foreignRequests },
-		{ faults: [], errors: [], foreignRequests: [] }
-	);
-}
+import { walk } from './support/walk.mjs';
 
 async function download({ page, press }, file) {
 	await press(file, 'radio');
@@ -164,16 +136,22 @@ describe('a walk through the app', { concurrency: 2 }, () => {
 			await visit('/log', 'Activities');
 		}));
 
-	test('a second tab says why it cannot open, and opens once the first is closed', (t) =>
-		walk(t, 'second', {}, async ({ context, url, goTo, press, see, check }) => {
-			const first = await context.newPage();
-			await first.goto(url);
-			await first.getByText('No readings yet').waitFor();
-
-			await goTo('/');
-			await check('tab', 'open in another tab');
-			await first.close();
-			await press('Try again');
-			await see('No readings yet');
+	test('a free user with months of data sees a week, and where the rest is', (t) =>
+		walk(t, 'limited', { demoDays: 60 }, async (user) => {
+			const { goTo, press, see, check, openTab, visit } = user;
+			await goTo('/settings');
+			await see('Last sync: Today');
+			await openTab('Dashboard');
+			await press('Sync now');
+			await check('dashboard', /Already up to date|Synced \d/);
+			await press('Sync now');
+			await check('paywall', "You have used today's free sync.");
+			await visit('/trends', 'Lifestyle impact');
+			await visit('/impact?tag=alcohol', /Result ready|Still collecting/);
+			await visit('/score', '1 earlier morning');
+			await visit('/day?date=2020-01-01', 'Older days are kept');
+			await visit('/log?date=2020-01-01', 'Older days are kept');
+			await visit('/heart-rate?date=2020-01-01', 'Older days are kept');
+			await visit('/history?filter=resting', 'Older history is locked');
 		}));
 });

@@ -8,6 +8,8 @@ import { serve } from './serve.mjs';
 import { fakeCameraArgs, writeVideo } from './video.mjs';
 
 const QUIET = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
+/** Longer than the search for a pulse and the longest reading together. */
+const WHOLE_READING_MS = 72_000;
 
 function findChromium() {
 	const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
@@ -34,6 +36,11 @@ function storeFirstSettings({ settings, premium }) {
 				{ productId: 'premium_yearly', token: 'test', state: 'purchased', needsFinish: false },
 			])
 		);
+}
+
+function moveClockInPage(aheadMs) {
+	const { now } = Date;
+	Date.now = () => now() + aheadMs;
 }
 
 /**
@@ -91,6 +98,13 @@ export async function openBrowser({
 		press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).first().click(),
 		/** Waits for visible text. */
 		see: (text, options) => page.getByText(text).filter({ visible: true }).first().waitFor(options),
+		/** Moves the page's clock ahead, until the next page load. */
+		moveClock: (aheadMs) => page.evaluate(moveClockInPage, aheadMs),
+		/** Waits for a reading's countdown, then makes the demo's camera send all its frames at once. */
+		async skipReading() {
+			await page.getByRole('timer').filter({ hasText: 's left' }).waitFor();
+			await page.evaluate(moveClockInPage, WHOLE_READING_MS);
+		},
 		screenshot: (name) => page.screenshot({ path: path.join(ROOT, 'e2e/output', `${name}.png`) }),
 		async close() {
 			await context.close();
