@@ -2,10 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { RANGES } from '@/lib/tiers';
 import { useLimits } from './useSettings';
 
-/** `[days, setDays]`, kept in the route's `range` param. A range that the tier lacks falls back to the shortest. */
-export function useRange(premiumDefault = RANGES[1]) {
+/** `days`, or the shortest range when the tier lacks it. */
+export const useAllowedRange = (days = RANGES[1]) =>
+	days <= useLimits().historyDays ? days : RANGES[0];
+
+/** `[days, setDays]`, kept in the route's `range` param. */
+export function useRange(premiumDefault) {
 	const { range } = useLocalSearchParams();
-	const { historyDays } = useLimits();
 	const asked = RANGES.includes(Number(range)) ? Number(range) : premiumDefault;
-	return [asked <= historyDays ? asked : RANGES[0], (days) => router.setParams({ range: days })];
+	return [useAllowedRange(asked), (days) => router.setParams({ range: days })];
 }

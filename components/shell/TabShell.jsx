@@ -14,6 +14,7 @@ import { useExportCleanup } from '@/hooks/useExport';
 import { useHistoryReadAhead } from '@/hooks/useHistory';
 import { useReminderLifecycle } from '@/hooks/useReminderLifecycle';
 import { useAutoSync } from '@/hooks/useSync';
+import { useTrendsReadAhead } from '@/hooks/useTrends';
 import ScreenHeader from './ScreenHeader';
 
 const TAB_BAR_HEIGHT = 58;
@@ -44,6 +45,7 @@ export default function TabShell() {
 	useReminderLifecycle();
 	useExportCleanup();
 	useHistoryReadAhead();
+	useTrendsReadAhead();
 
 	return (
 		<Tabs
