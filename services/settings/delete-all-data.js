@@ -1,8 +1,10 @@
 import { emptyAllTables, scrubFile } from '@/db/wipe';
-import { AppError } from '@/lib/errors';
+import { AppError, describeError } from '@/lib/errors';
+
+const TRACES_LEFT = 'Your data is deleted, but traces may be left until you delete it again.';
 
 const failure = (code, outcome) => (cause) => {
-	throw new AppError(code, `${outcome} (${cause.message}). Try again.`, { cause });
+	throw new AppError(code, `${outcome} ${describeError(cause)}`, { cause });
 };
 
 /**
@@ -14,9 +16,7 @@ export function deleteAllData(app) {
 		await app.sharing
 			.clear()
 			.then(() => app.db.write(emptyAllTables))
-			.catch(failure('wipe_failed', 'Nothing was deleted'));
-		await app.db
-			.read(scrubFile)
-			.catch(failure('scrub_failed', 'Your data is deleted, but traces may be left in its file'));
+			.catch(failure('wipe_failed', 'Nothing was deleted.'));
+		await app.db.read(scrubFile).catch(failure('scrub_failed', TRACES_LEFT));
 	});
 }
