@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { load } from '../scripts/node/load.mjs';
 import { openForTest } from './support/browser.mjs';
+import { importButton, pick } from './support/import.mjs';
 import { storedFiles, storedRows } from './support/stored-rows.mjs';
 
 const { exportXml, simulateExport, zipLikeIos } = await load('test/health-export.js');
@@ -11,24 +12,11 @@ const DAYS =
 const { records, expected } = simulateExport({ dayCount: 30 });
 const XML = exportXml(...records());
 const zipped = (xml) => zipLikeIos({ 'apple_health_export/export.xml': xml }, { level: 1 });
-const importButton = (page) => page.getByRole('button', { name: 'Choose export file' });
 
 async function openSyncPage(t, options) {
 	const { page, goTo } = await openForTest(t, { timezoneId: 'Europe/Paris', ...options });
 	await goTo('/sync');
 	return page;
-}
-
-async function pick(page, name, content) {
-	const [chooser] = await Promise.all([
-		page.waitForEvent('filechooser'),
-		importButton(page).click(),
-	]);
-	await chooser.setFiles({
-		name,
-		mimeType: 'application/octet-stream',
-		buffer: Buffer.from(content),
-	});
 }
 
 test('a picked export gives exactly its daily values, and picking it again adds nothing', async (t) => {

@@ -1,6 +1,8 @@
 // Walks the screens while they wait for their data, and when reading, saving or starting fails.
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { load } from '../scripts/node/load.mjs';
+import { pick } from './support/import.mjs';
 import {
 	allowStorageFaults,
 	FAILING_READS,
@@ -8,6 +10,8 @@ import {
 	SLOW_READS,
 } from './support/storage-faults.mjs';
 import { nameOf, walk } from './support/walk.mjs';
+
+const { exportXml, simulateExport } = await load('test/health-export.js');
 
 /** Each screen that reads the database, and what it shows of an empty one. */
 const READING_SCREENS = {
@@ -85,6 +89,38 @@ describe('a walk through what can go wrong', { concurrency: 2 }, () => {
 			await failThenRetry('edit-reading', ['Save'], 'Reading updated');
 			await see('Cold hands');
 			await failThenRetry('delete-reading', ['Delete reading', 'Delete'], 'Reading deleted');
+		}));
+
+	test('importing, exporting, deleting and starting each name what stopped them', (t) =>
+		walk(t, 'stopped', { premium: true }, async (user) => {
+			const { page, goTo, press, see, check } = user;
+			const setFault = await allowStorageFaults(user);
+			const xml = exportXml(...simulateExport({ dayCount: 10 }).records());
+			await goTo('/export');
+			await press('Print or save as PDF');
+			await check('export', 'nothing of this kind to export');
+
+			await goTo('/sync');
+			await pick(page, 'export.xml', xml.slice(0, -100));
+			await check('import', 'This file is cut off');
+			await setFault({ on: 'INSERT' });
+			await pick(page, 'export.xml', xml);
+			await check('importing', 'Step 2 of 2');
+			await setFault(null);
+			await check('imported', /Added 30\sHRV readings/);
+
+			await goTo('/delete-data');
+			await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+			await setFault(FULL_DISK);
+			await press('Delete everything');
+			await check('delete-data', `Nothing was deleted. ${OUT_OF_STORAGE}`);
+
+			await setFault({ ...FULL_DISK, on: 'PRAGMA' });
+			await goTo('/sync');
+			await check('start', OUT_OF_STORAGE);
+			await setFault(null);
+			await press('Try again');
+			await see(/Added 30\sHRV readings/);
 		}));
 
 	test('offline, the paywall says that the store is unavailable until it is back', (t) =>

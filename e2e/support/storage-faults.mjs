@@ -16,7 +16,10 @@ export const SLOW_READS = { on: 'SELECT' };
 export const FAILING_READS = { on: 'SELECT', error: 'disk I/O error' };
 export const FULL_DISK = { on: 'COMMIT', error: 'database or disk is full' };
 
-/** Resolves to `setFault(fault)`, which holds across reloads until it is called with null. */
+/**
+ * Resolves to `setFault({ on, error })`. Statements that start with `on` then fail with `error`, or
+ * without one wait. That holds across reloads, until it is called with null.
+ */
 export async function allowStorageFaults({ page, goTo }) {
 	await page.addInitScript(interceptStatements);
 	await goTo('/terms');

@@ -1,0 +1,14 @@
+export const importButton = (page) => page.getByRole('button', { name: 'Choose export file' });
+
+/** Hands a file to the sync screen's file picker. */
+export async function pick(page, name, content) {
+	const [chooser] = await Promise.all([
+		page.waitForEvent('filechooser'),
+		importButton(page).click(),
+	]);
+	await chooser.setFiles({
+		name,
+		mimeType: 'application/octet-stream',
+		buffer: Buffer.from(content),
+	});
+}
