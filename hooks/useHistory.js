@@ -7,7 +7,7 @@ import {
 	readHistoryDays,
 } from '@/services/history/read-history';
 import { useApp } from './useApp';
-import { queryOf, UNRENDERED, useRead } from './useRead';
+import { queryOf, useRead } from './useRead';
 
 const FIRST_COUNT = 30;
 const DAYS_A_BATCH = 5;
@@ -33,9 +33,9 @@ function useDates(filter, count, options) {
 	return useRead(readHistoryDates, { filter, count }, { queryFn, gcTime: 0, ...options });
 }
 
-/** Keeps the top of History read while any tab is in view. */
+/** Keeps the top of History read while any tab is in view, without rendering the caller again. */
 export function useHistoryReadAhead() {
-	useDates('all', FIRST_COUNT, UNRENDERED);
+	useDates('all', FIRST_COUNT, { notifyOnChangeProps: [] });
 }
 
 /**

@@ -14,9 +14,6 @@ export function queryOf(app, service, input) {
 	};
 }
 
-/** The options of a read that is only kept ready, and never renders its caller again. */
-export const UNRENDERED = { notifyOnChangeProps: [] };
-
 const isOutdated = ({ state }) => state.isInvalidated || state.data === undefined;
 
 /**

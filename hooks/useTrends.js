@@ -1,14 +1,23 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { readImpactTable } from '@/services/impact/read-impact';
 import { readTrends } from '@/services/trends/read-trends';
-import { useImpactTable } from './useImpact';
 import { useAllowedRange } from './useRange';
-import { UNRENDERED, useRead } from './useRead';
+import { useRead } from './useRead';
 
 export const useTrends = (days) => useRead(readTrends, days, { placeholderData: keepPreviousData });
 
-/** Keeps Trends' first range read while any tab is in view, so that it opens whole. */
+/**
+ * Keeps Trends' first range read, so that the tab opens whole. That stops once the tab shows the
+ * range, or each write would draw it again while it is out of view.
+ */
 export function useTrendsReadAhead() {
-	const days = useAllowedRange();
-	useRead(readTrends, days, UNRENDERED);
-	useImpactTable(days, UNRENDERED);
+	const rangeDays = useAllowedRange();
+	const navigation = useNavigation();
+	const options = {
+		enabled: (query) => navigation.isFocused() && query.getObserversCount() <= 1,
+		notifyOnChangeProps: [],
+	};
+	useRead(readTrends, rangeDays, options);
+	useRead(readImpactTable, { rangeDays }, options);
 }
