@@ -4,8 +4,12 @@ module.exports = {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
 	presets: [require('nativewind/preset')],
 	darkMode: 'class',
-	// `font-medium` and `font-semibold` pick a family instead: see constants/palette.js.
-	corePlugins: { fontWeight: false },
+	corePlugins: {
+		// `font-medium` and `font-semibold` pick a family instead: see constants/palette.js.
+		fontWeight: false,
+		// React Native for Web resets its own elements, and a phone has no such reset either.
+		preflight: false,
+	},
 	theme: {
 		fontFamily: fonts,
 		extend: {
