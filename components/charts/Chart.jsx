@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/ui/text';
 import { palette } from '@/constants/palette';
 import { layoutChart, nearestX } from '@/lib/charts/layout';
 import ChartDrawing from './ChartDrawing';
+import { useChartWidth } from './useChartWidth';
 
 function Legend({ layers }) {
 	return layers.map(({ label, color = palette.accent, type, opacity }) =>
@@ -25,12 +26,8 @@ function Legend({ layers }) {
  * point, and `empty` is shown when no layer has a value.
  */
 export default function Chart({ xAxis, yTicks, layers, summary, describe, empty, height = 220 }) {
-	const [width, setWidth] = useState(0);
+	const { width, ...measuring } = useChartWidth();
 	const [touchedPixel, setTouchedPixel] = useState(null);
-	// Measuring on mount draws the chart in its first frame, where onLayout would leave that one blank.
-	const measure = useCallback((view) => {
-		if (view) setWidth(view.getBoundingClientRect().width);
-	}, []);
 	const layout = useMemo(() => {
 		const coloured = layers.map((layer) => ({ color: palette.accent, ...layer }));
 		return layoutChart({ width, height, xAxis, yTicks, layers: coloured });
@@ -50,12 +47,11 @@ export default function Chart({ xAxis, yTicks, layers, summary, describe, empty,
 	return (
 		<View className="gap-1">
 			<View
-				ref={measure}
+				{...measuring}
 				accessible
 				role="img"
 				aria-label={summary}
 				style={{ height }}
-				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 				onStartShouldSetResponder={() => Boolean(describe)}
 				onResponderGrant={touch}
 				onResponderMove={touch}

@@ -1,6 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { createContext, useEffect, useRef } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export const ScreenPadding = createContext(0);
 
 /**
  * The scrolling body of a screen or sheet. Its children are 16 apart. A flow names its current step
@@ -30,7 +32,7 @@ export default function Screen({ padding = 16, page, children, ...props }) {
 			tabIndex={Platform.OS === 'web' ? 0 : undefined}
 			{...props}
 		>
-			{children}
+			<ScreenPadding value={padding}>{children}</ScreenPadding>
 		</ScrollView>
 	);
 }
