@@ -1,10 +1,14 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 import { palette } from '@/constants/palette';
+import { useLasting } from '@/hooks/useLasting';
 import { cn } from '@/lib/cn';
 
+/** Quicker work would only make a spinner flash, and be slowed by drawing it. */
+const SPINNER_AFTER_MS = 200;
+
 /**
- * What Button and IconButton share. `icon` is a lucide component. A `busy` control shows a spinner
- * in its place, and takes no press.
+ * What Button and IconButton share. `icon` is a lucide component. A `busy` control takes no press,
+ * and after a moment shows a spinner in the icon's place.
  */
 export default function Control({
 	label,
@@ -17,6 +21,7 @@ export default function Control({
 	children,
 	...props
 }) {
+	const isSpinning = useLasting(busy, SPINNER_AFTER_MS);
 	return (
 		<Pressable
 			role="button"
@@ -30,8 +35,8 @@ export default function Control({
 			)}
 			{...props}
 		>
-			{busy && <ActivityIndicator aria-hidden color={color} />}
-			{Icon && !busy && <Icon size={size} color={color} />}
+			{isSpinning && <ActivityIndicator aria-hidden color={color} />}
+			{Icon && !isSpinning && <Icon size={size} color={color} />}
 			{children}
 		</Pressable>
 	);
