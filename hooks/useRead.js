@@ -26,7 +26,7 @@ export function useRead(service, input, options) {
 	const queryClient = useQueryClient();
 	useOnFocus(() =>
 		queryClient.refetchQueries(
-			{ queryKey: query.queryKey, predicate: isOutdated },
+			{ queryKey: query.queryKey, exact: true, predicate: isOutdated },
 			{ cancelRefetch: false }
 		)
 	);
