@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { readImpactTable } from '@/services/impact/read-impact';
 import { readTrends } from '@/services/trends/read-trends';
+import { useImpactTable } from './useImpact';
 import { useAllowedRange } from './useRange';
 import { useRead } from './useRead';
 
@@ -19,5 +19,5 @@ export function useTrendsReadAhead() {
 		notifyOnChangeProps: [],
 	};
 	useRead(readTrends, rangeDays, options);
-	useRead(readImpactTable, { rangeDays }, options);
+	useImpactTable(rangeDays, options);
 }
